@@ -1,0 +1,66 @@
+import { defineText } from '@owner-dashboard/shared';
+
+export const assistantText = defineText(
+  () => ({
+    title: 'Assistant',
+    welcome: 'Ask about your restaurants',
+    welcomeHint: "Answers come only from your company's records.",
+    starters: [
+      'How are sales today?',
+      'What needs attention?',
+      'Which branch is best this month?',
+      'Any complaints this week?',
+    ],
+    question: 'Your question',
+    placeholder: 'Ask a question',
+    send: 'Send',
+    holdToTalk: 'Hold to talk',
+    listening: 'Listening…',
+    listeningProblem: {
+      denied: "Allow the microphone in your phone's settings, or type your question.",
+      unheard: 'Nothing was heard. Hold the microphone while you speak.',
+    },
+    thinking: 'Checking your records…',
+    notAnswered: "That didn't reach your company's server. Check your connection and try again.",
+    readAloud: 'Read aloud',
+    stopReading: 'Stop reading',
+    readingProblem: {
+      no_voice: "This phone has no offline voice for this language. Add one in the phone's settings.",
+      failed: "This answer couldn't be read aloud. Try another voice in Settings.",
+    },
+    flag: 'Report as wrong',
+    flagged: 'Reported to Head Office',
+    flagFailed: 'Not reported. Check your connection and try again.',
+  }),
+  () => ({
+    title: 'المساعد',
+    welcome: 'اسأل عن مطاعمك',
+    welcomeHint: 'الإجابات من سجلات شركتك فقط.',
+    starters: [
+      'كم مبيعات اليوم؟',
+      'ما الذي يحتاج إلى انتباه؟',
+      'ما أفضل فرع هذا الشهر؟',
+      'هل توجد شكاوى هذا الأسبوع؟',
+    ],
+    question: 'سؤالك',
+    placeholder: 'اكتب سؤالك',
+    send: 'إرسال',
+    holdToTalk: 'اضغط مطولًا للتحدث',
+    listening: 'جارٍ الاستماع…',
+    listeningProblem: {
+      denied: 'اسمح باستخدام الميكروفون من إعدادات الهاتف، أو اكتب سؤالك.',
+      unheard: 'لم يُسمع شيء. استمر في الضغط على الميكروفون وأنت تتحدث.',
+    },
+    thinking: 'جارٍ مراجعة سجلاتك…',
+    notAnswered: 'لم يصل السؤال إلى خادم شركتك. تحقق من الاتصال وحاول مرة أخرى.',
+    readAloud: 'قراءة بصوت عالٍ',
+    stopReading: 'إيقاف القراءة',
+    readingProblem: {
+      no_voice: 'لا يوجد على هذا الهاتف صوت لهذه اللغة يعمل دون اتصال. أضف صوتًا من إعدادات الهاتف.',
+      failed: 'تعذّرت قراءة هذه الإجابة. جرّب صوتًا آخر من الإعدادات.',
+    },
+    flag: 'الإبلاغ عن إجابة خاطئة',
+    flagged: 'تم إبلاغ المكتب الرئيسي',
+    flagFailed: 'لم يُرسل البلاغ. تحقق من الاتصال وحاول مرة أخرى.',
+  }),
+);
