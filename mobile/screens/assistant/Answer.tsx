@@ -1,0 +1,95 @@
+import type { AssistantTurn } from '@owner-dashboard/shared';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AnswerCard } from '../../components/figures/AnswerCard';
+import { Icon } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { useLocale, useText } from '../../context/LocaleContext';
+import { assistantText } from '../../i18n/assistant';
+import { space, TOUCH_TARGET } from '../../theme';
+import { useConversation } from './ConversationContext';
+import type { ReadAloud } from './useReadAloud';
+
+/** The answer's sentence, then in full each review that only its cards hold. */
+function spokenText({ text, cards }: AssistantTurn): string {
+  const rows = cards.flatMap((card) => card.detail?.rows ?? []);
+  const reviews = rows.flatMap((row) =>
+    row.text && !text.includes(row.text) ? `${row.label}, ${row.display}. ${row.text}` : [],
+  );
+  return [text, ...reviews].join('\n');
+}
+
+export function Answer({ turn, readAloud }: { turn: AssistantTurn; readAloud: ReadAloud }): ReactElement {
+  const text = useText(assistantText);
+  const { language } = useLocale();
+  const { flag } = useConversation();
+  const [report, setReport] = useState<'idle' | 'sending' | 'failed'>('idle');
+  const reading = readAloud.reading?.id === turn.id ? readAloud.reading.state : null;
+  const speaking = reading === 'speaking';
+
+  async function reportWrong(): Promise<void> {
+    setReport('sending');
+    setReport((await flag(turn.id)) ? 'idle' : 'failed');
+  }
+
+  return (
+    <View testID="answer" style={styles.answer}>
+      <Text selectable>{turn.text}</Text>
+      {turn.cards.map((card, index) => (
+        <AnswerCard key={index} tile={card} />
+      ))}
+      <View style={styles.actions}>
+        <Tappable
+          aria-label={speaking ? text.stopReading : text.readAloud}
+          onPress={
+            speaking ? readAloud.stop : () => readAloud.read(turn.id, spokenText(turn), turn.lang ?? language)
+          }
+          style={styles.action}
+        >
+          <Icon
+            name={speaking ? 'stop-circle' : 'volume-medium-outline'}
+            size={22}
+            ink={speaking ? 'brandStrong' : 'secondary'}
+          />
+        </Tappable>
+        {turn.flaggedWrong ? (
+          <>
+            <View style={styles.action}>
+              <Icon name="thumbs-down" ink="brandStrong" />
+            </View>
+            <Text role="status" variant="caption" ink="secondary">
+              {text.flagged}
+            </Text>
+          </>
+        ) : (
+          <Tappable
+            aria-label={text.flag}
+            disabled={report === 'sending'}
+            onPress={() => void reportWrong()}
+            style={styles.action}
+          >
+            <Icon name="thumbs-down-outline" ink="secondary" />
+          </Tappable>
+        )}
+      </View>
+      {reading && !speaking && (
+        <Text role="alert" ink="red">
+          {text.readingProblem[reading]}
+        </Text>
+      )}
+      {report === 'failed' && (
+        <Text role="alert" ink="red">
+          {text.flagFailed}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { gap: space.sm },
+  // The icons, not their touch targets, line up with the text above.
+  actions: { flexDirection: 'row', alignItems: 'center', marginStart: -space.gap, marginVertical: -space.sm },
+  action: { width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,65 @@
+import type { DayClose } from '@owner-dashboard/shared';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListCard } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { useLocale, useText } from '../../context/LocaleContext';
+import { inboxText } from '../../i18n/inbox';
+import { space, type Ink } from '../../theme';
+
+const VERDICT_INKS = { short: 'red', over: 'blue', balanced: 'green' } as const;
+
+export function CashDrawer({ dayClose }: { dayClose: DayClose }): ReactElement {
+  const { drawer } = useText(inboxText);
+  const { float, expected, counted, difference, payments } = dayClose;
+  const verdict = difference < 0 ? 'short' : difference > 0 ? 'over' : 'balanced';
+  return (
+    <>
+      <ListCard>
+        <Line label={drawer.float} amount={float} />
+        <Line label={drawer.expected} amount={expected} />
+        <Line label={drawer.counted} amount={counted} />
+        <Line label={drawer[verdict]} amount={Math.abs(difference)} ink={VERDICT_INKS[verdict]} />
+      </ListCard>
+      {payments.length > 0 && (
+        <>
+          <Text role="heading" variant="heading">
+            {drawer.payments}
+          </Text>
+          <ListCard>
+            {payments.map(({ method, amount }, index) => (
+              <Line key={index} label={method} amount={amount} />
+            ))}
+          </ListCard>
+        </>
+      )}
+    </>
+  );
+}
+
+/** With an `ink`, it is the drawer's bottom line. */
+function Line({ label, amount, ink }: { label: string; amount: number; ink?: Ink }): ReactElement {
+  const { format } = useLocale();
+  return (
+    <View accessible style={styles.line}>
+      <Text variant={ink ? 'figure' : 'body'} ink={ink} style={styles.label}>
+        {label}
+      </Text>
+      <Text variant={ink ? 'figure' : 'strong'} ink={ink}>
+        {format.money(amount)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // An amount that does not fit beside its label moves below it whole.
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.gap,
+    paddingVertical: space.gap,
+  },
+  label: { flexShrink: 1 },
+});

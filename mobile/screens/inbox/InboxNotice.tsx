@@ -1,0 +1,73 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { useText } from '../../context/LocaleContext';
+import { commonText } from '../../i18n/common';
+import { inboxText } from '../../i18n/inbox';
+import type { Routes } from '../../navigators/routes';
+import { palette, radius, space } from '../../theme';
+import { useInbox } from './InboxContext';
+
+const SHOWN_MS = 8000;
+/** Clear of the assistant's question field. */
+const LIFT = 80;
+
+/** Floats over the stack for a few seconds when the push channel says that an item has arrived. */
+export function InboxNotice(): ReactElement | null {
+  const { channel } = useInbox();
+  const navigation = useNavigation<NavigationProp<Routes>>();
+  const { bottom } = useSafeAreaInsets();
+  const { notice } = useText(inboxText);
+  const { close } = useText(commonText);
+  const [shown, setShown] = useState(false);
+
+  useEffect(() => {
+    void channel.register();
+    return channel.onMessage(() => setShown(true));
+  }, [channel]);
+
+  useEffect(() => {
+    if (!shown) return;
+    AccessibilityInfo.announceForAccessibility(notice);
+    const timer = setTimeout(() => setShown(false), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [shown, notice]);
+
+  if (!shown) return null;
+  const openInbox = (): void => {
+    setShown(false);
+    navigation.navigate('Inbox', undefined, { pop: true });
+  };
+  return (
+    <View role="status" style={[styles.notice, { bottom: bottom + LIFT }]}>
+      <Tappable onPress={openInbox} style={styles.message}>
+        <Icon name="file-tray-outline" ink="onSolid" />
+        <Text variant="strong" ink="onSolid" style={styles.words}>
+          {notice}
+        </Text>
+      </Tappable>
+      <Tappable aria-label={close} onPress={() => setShown(false)} style={styles.close}>
+        <Icon name="close" ink="onSolid" />
+      </Tappable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    position: 'absolute',
+    start: space.gutter,
+    end: space.gutter,
+    flexDirection: 'row',
+    padding: space.xs,
+    borderRadius: radius.button,
+    backgroundColor: palette.text,
+  },
+  message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.gap, paddingStart: space.gap },
+  words: { flex: 1 },
+  close: { alignItems: 'center', justifyContent: 'center' },
+});
