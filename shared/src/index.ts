@@ -2,6 +2,7 @@ export * from './digits';
 export * from './format';
 export * from './locale';
 export * from './money';
+export * from './pairing-link';
 export * from './text';
 export * from './wire/access';
 export * from './wire/assistant';

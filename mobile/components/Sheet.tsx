@@ -1,0 +1,117 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Animated, Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useText } from '../context/LocaleContext';
+import { useHardwareBack } from '../hooks/useHardwareBack';
+import { commonText } from '../i18n/common';
+import { palette, radius, space } from '../theme';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { Veil } from './Veil';
+
+interface PanelProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const ShowSheet = createContext<((sheet: PanelProps | null) => void) | null>(null);
+
+/**
+ * Draws the sheets of the screen inside it. React Native's Modal is a window of its own, which would
+ * stand above the lock and the logo cover, and outside the preview's frame.
+ */
+export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const [sheet, setSheet] = useState<PanelProps | null>(null);
+  return (
+    <View style={styles.host}>
+      <Veil state={sheet ? 'inert' : 'shown'}>
+        <ShowSheet value={setSheet}>{children}</ShowSheet>
+      </Veil>
+      {sheet && <Panel key={sheet.title} {...sheet} />}
+    </View>
+  );
+}
+
+/** A bottom sheet whose content scrolls. It may sit anywhere in a screen. */
+export function Sheet({ visible, title, onClose, children }: PanelProps & { visible: boolean }): null {
+  const show = useContext(ShowSheet);
+  if (!show) throw new Error('Sheet needs a SheetHost above it.');
+  useLayoutEffect(() => {
+    if (!visible) return;
+    show({ title, onClose, children });
+    return () => show(null);
+  }, [show, visible, title, onClose, children]);
+  return null;
+}
+
+function Panel({ title, onClose, children }: PanelProps): ReactElement {
+  const text = useText(commonText);
+  const { bottom } = useSafeAreaInsets();
+  const [drop] = useState(() => new Animated.Value(space.xl));
+  useHardwareBack(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    const rise = Animated.timing(drop, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' });
+    rise.start();
+    return () => rise.stop();
+  }, [drop]);
+
+  return (
+    <View style={styles.layer}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { transform: [{ translateY: drop }] }]}
+      >
+        <View style={styles.header}>
+          <Text role="heading" variant="figure" style={styles.title}>
+            {title}
+          </Text>
+          <Tappable aria-label={text.close} onPress={onClose} style={styles.close}>
+            <Icon name="close" size={24} />
+          </Tappable>
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingHorizontal: space.gutter, paddingBottom: space.gutter + bottom }}
+        >
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { flex: 1 },
+  layer: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', overflow: 'hidden' },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
+  panel: {
+    maxHeight: '85%',
+    backgroundColor: palette.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: space.gutter,
+    paddingEnd: space.sm,
+    paddingVertical: space.gap,
+  },
+  title: { flex: 1 },
+  close: { alignItems: 'center', justifyContent: 'center' },
+});

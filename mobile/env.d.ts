@@ -1,0 +1,4 @@
+/** Expo writes these into the bundle when it is built. */
+declare const process: { env: { EXPO_PUBLIC_SERVER_ADDRESS?: string } };
+
+declare module '*.css';

@@ -1,0 +1,1 @@
+export { SafeAreaProvider as DeviceFrame } from 'react-native-safe-area-context';

@@ -1,0 +1,1 @@
+export { Preview as DeviceFrame } from '../../preview/Preview';

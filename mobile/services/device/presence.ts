@@ -1,0 +1,21 @@
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { AppState, Platform } from 'react-native';
+import type { Moment } from '../../session/gate';
+
+export const readClocks = (): Moment => ({ wall: Date.now(), steady: performance.now() });
+
+/** Reports at once, and then whenever the app enters or leaves the foreground. */
+export function watchForeground(listener: (inFront: boolean) => void): () => void {
+  const report = (status: string): void => listener(status !== 'inactive' && status !== 'background');
+  report(AppState.currentState);
+  const subscription = AppState.addEventListener('change', report);
+  return () => subscription.remove();
+}
+
+/**
+ * Android takes its snapshot before the app hears that it is leaving, so only a blank card is safe.
+ * On iOS the blur is drawn natively, beneath the logo cover, in case that comes a frame late.
+ */
+export function shieldAppSwitcher(): Promise<void> {
+  return Platform.OS === 'android' ? preventScreenCaptureAsync() : enableAppSwitcherProtectionAsync(1);
+}
