@@ -30,7 +30,15 @@ export function Scroller({ contentContainerStyle, ...rest }: ScrollViewProps): R
 }
 
 /** A screen on the stack: a title beside the Back control, then its content. */
-export function Page({ title, children }: { title: string; children: ReactNode }): ReactElement {
+export function Page({
+  title,
+  subtitle,
+  children,
+}: {
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+}): ReactElement {
   const navigation = useNavigation();
   const text = useText(commonText);
   return (
@@ -39,9 +47,16 @@ export function Page({ title, children }: { title: string; children: ReactNode }
         <Tappable aria-label={text.back} onPress={() => navigation.goBack()} style={styles.back}>
           <Icon name="chevron-back" size={24} />
         </Tappable>
-        <Text role="heading" variant="figure" style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.title}>
+          <Text role="heading" variant="figure">
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="caption" ink="secondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
       </View>
       {children}
     </Screen>

@@ -25,6 +25,8 @@ export const palette = {
   card: '#FFFFFF',
   divider: '#F0F0F0',
   outline: '#E0E0E0',
+  /** The earlier window's bars, beside the brand's. */
+  earlierBar: '#B9B9C4',
   scrim: 'rgba(0, 0, 0, 0.5)',
 } as const;
 
@@ -55,6 +57,7 @@ export const textStyles = {
   heading: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 24 },
   strong: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 21 },
   body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 21 },
+  label: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
 } as const satisfies Record<string, TextStyle>;
 
