@@ -36,9 +36,12 @@ module.exports = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND },
     // Libraries add these and the app uses none. DETECT_SCREEN_CAPTURE must stay, or Android 14 crashes.
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'READ_MEDIA_IMAGES', 'SYSTEM_ALERT_WINDOW'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { name: 'Owner Dashboard: browser preview', output: 'single', favicon: './assets/icon.png' },
   experiments: { baseUrl: '/phone' },
@@ -47,7 +50,11 @@ module.exports = {
     // `microphonePermission: false` would remove the iOS text that speech recognition needs.
     [
       'expo-camera',
-      { cameraPermission: PERMISSION_TEXT.camera, microphonePermission: PERMISSION_TEXT.microphone, recordAudioAndroid: false },
+      {
+        cameraPermission: PERMISSION_TEXT.camera,
+        microphonePermission: PERMISSION_TEXT.microphone,
+        recordAudioAndroid: false,
+      },
     ],
     ['expo-local-authentication', { faceIDPermission: PERMISSION_TEXT.faceId }],
     ['expo-secure-store', { faceIDPermission: PERMISSION_TEXT.faceId }],

@@ -82,11 +82,11 @@ export function Gate({ children }: { children: ReactNode }): ReactElement {
               <Screen />
             </SheetHost>
           </Veil>
-          {covered && <LogoCover />}
         </Layer>
       )}
-      {!Screen && covered && (
-        <Layer aboveModals={gate.entered}>
+      {/* On iOS the overlay mounted last is on top, so the cover is mounted again when a screen comes beneath it. */}
+      {covered && (
+        <Layer key={String(overStack)} aboveModals>
           <LogoCover />
         </Layer>
       )}
@@ -97,5 +97,5 @@ export function Gate({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   root: { flex: 1, backgroundColor: palette.page },
   layer: { ...StyleSheet.absoluteFill, backgroundColor: palette.page },
-  cover: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  cover: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,5 +1,8 @@
 import { toLatinDigits } from './digits';
 
+/** Node, browsers and Expo all have it, but this package takes the types of none of them. */
+declare const URL: new (text: string) => { host: string; pathname: string };
+
 /** What a pairing QR code holds. `address` is `https://HOST[:PORT][/PATH]`, with no slash at the end. */
 export interface PairingLink {
   address: string;
