@@ -13,7 +13,7 @@ interface PairProps {
   /** The label, and whatever stands before it. */
   children: ReactNode;
   value: string;
-  variant?: 'strong' | 'caption' | 'body';
+  variant?: 'figure' | 'strong' | 'caption' | 'body';
   ink?: Ink;
 }
 

@@ -2,6 +2,7 @@ import type { DayClose } from '@owner-dashboard/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '../../components/Card';
+import { Pair } from '../../components/figures/Pair';
 import { Text } from '../../components/Text';
 import { useLocale, useText } from '../../context/LocaleContext';
 import { inboxText } from '../../i18n/inbox';
@@ -42,24 +43,13 @@ function Line({ label, amount, ink }: { label: string; amount: number; ink?: Ink
   const { format } = useLocale();
   return (
     <View accessible style={styles.line}>
-      <Text variant={ink ? 'figure' : 'body'} ink={ink} style={styles.label}>
-        {label}
-      </Text>
-      <Text variant={ink ? 'figure' : 'strong'} ink={ink}>
-        {format.money(amount)}
-      </Text>
+      <Pair value={format.money(amount)} variant={ink ? 'figure' : 'strong'} ink={ink}>
+        <Text variant={ink ? 'figure' : 'body'} ink={ink} style={styles.label}>
+          {label}
+        </Text>
+      </Pair>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  // An amount that does not fit beside its label moves below it whole.
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.gap,
-    paddingVertical: space.gap,
-  },
-  label: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ line: { paddingVertical: space.gap }, label: { flex: 1 } });

@@ -30,7 +30,7 @@ export function InboxItemScreen({ route }: ScreenProps<'InboxItem'>): ReactEleme
   const { format } = useLocale();
   const { request } = useConnection();
   const { known, remember } = useInbox();
-  const resource = useLiveResource<InboxItem>(itemPath(id));
+  const resource = useLiveResource<InboxItem>(itemPath(id), {}, { cache: false });
   const fetched = resource.data;
 
   // Each poll brings the item anew, so a mark that was lost is sent again.
@@ -71,12 +71,18 @@ export function InboxItemScreen({ route }: ScreenProps<'InboxItem'>): ReactEleme
                 {review.channel}
               </Text>
             </View>
-            {!!review.text && <Text selectable>{review.text}</Text>}
+            {!!review.text && (
+              <Text selectable style={styles.asWritten}>
+                {review.text}
+              </Text>
+            )}
           </Card>
         )}
         {!!body && body !== review?.text && (
           <Card>
-            <Text selectable>{body}</Text>
+            <Text selectable style={styles.asWritten}>
+              {body}
+            </Text>
           </Card>
         )}
         {approval && (
@@ -125,4 +131,6 @@ const styles = StyleSheet.create({
   channel: { flexShrink: 1 },
   standing: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
   words: { flex: 1 },
+  // Guests and staff write in their own language, whichever one the app is in.
+  asWritten: { writingDirection: 'auto', textAlign: 'auto' },
 });

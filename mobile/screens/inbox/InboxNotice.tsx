@@ -1,11 +1,12 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useText } from '../../context/LocaleContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { commonText } from '../../i18n/common';
 import { inboxText } from '../../i18n/inbox';
 import type { Routes } from '../../navigators/routes';
@@ -24,6 +25,7 @@ export function InboxNotice(): ReactElement | null {
   const { notice } = useText(inboxText);
   const { close } = useText(commonText);
   const [shown, setShown] = useState(false);
+  useAnnouncement(shown ? notice : null);
 
   useEffect(() => {
     void channel.register();
@@ -32,10 +34,9 @@ export function InboxNotice(): ReactElement | null {
 
   useEffect(() => {
     if (!shown) return;
-    AccessibilityInfo.announceForAccessibility(notice);
     const timer = setTimeout(() => setShown(false), SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [shown, notice]);
+  }, [shown]);
 
   if (!shown) return null;
   const openInbox = (): void => {

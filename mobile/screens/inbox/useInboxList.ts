@@ -15,7 +15,7 @@ interface InboxList extends LiveResource<InboxPage> {
 export function useInboxList(kind: InboxKind | undefined): InboxList {
   const { request } = useConnection();
   const { known } = useInbox();
-  const newest = useLiveResource<InboxPage>('/inbox', { kind }, { cache: true });
+  const newest = useLiveResource<InboxPage>('/inbox', { kind });
   const [paged, setPaged] = useState<InboxPage | null>(null);
   const [paging, setPaging] = useState<InboxList['paging']>('idle');
   const page = newest.data && joinPages(newest.data, paged);
