@@ -44,7 +44,8 @@ module.exports = {
     ].map((name) => `android.permission.${name}`),
   },
   web: { name: 'Owner Dashboard: browser preview', output: 'single', favicon: './assets/icon.png' },
-  experiments: { baseUrl: '/phone' },
+  // Set for the browser preview alone, since it would move a native build's assets too.
+  experiments: { baseUrl: process.env.PREVIEW_BASE_URL },
   plugins: [
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     // `microphonePermission: false` would remove the iOS text that speech recognition needs.

@@ -35,7 +35,7 @@ const builders = {
     return run(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', join(out, 'phone')], {
       cwd: join(root, 'mobile'),
       stdio: ['ignore', 'ignore', 2],
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', PREVIEW_BASE_URL: '/phone' },
     });
   },
 };
