@@ -1,6 +1,7 @@
 import { PERIODS } from '@owner-dashboard/shared';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Choice } from '../../components/Choice';
 import { Icon, type IconName } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Tappable } from '../../components/Tappable';
@@ -10,7 +11,6 @@ import { useFigures } from '../../context/FiguresContext';
 import { useText } from '../../context/LocaleContext';
 import { homeText } from '../../i18n/home';
 import { palette, radius, space } from '../../theme';
-import { Choice } from './Choice';
 import { ScopeChoices } from './ScopeChoices';
 
 interface PickerChipProps {

@@ -1,11 +1,11 @@
 import { scopeKey, type Branch, type Scope } from '@owner-dashboard/shared';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Choice } from '../../components/Choice';
 import { useConnection } from '../../context/ConnectionContext';
 import { useFigures } from '../../context/FiguresContext';
 import { useText } from '../../context/LocaleContext';
 import { homeText } from '../../i18n/home';
-import { Choice } from './Choice';
 
 /** The whole company, then each brand with its branches under it. */
 export function ScopeChoices({ onChoose }: { onChoose: (scope: Scope | null) => void }): ReactElement {

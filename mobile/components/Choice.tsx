@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import { palette, radius, space } from '../../theme';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { palette, radius, space } from '../theme';
 
 interface ChoiceProps {
   label: string;
