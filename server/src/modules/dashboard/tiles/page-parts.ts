@@ -1,0 +1,44 @@
+import {
+  toRiyals,
+  type DetailRow,
+  type Dirhams,
+  type Format,
+  type TileDetail,
+} from '@owner-dashboard/shared';
+import type { BranchFacts } from '@/modules/comparison/branch-facts';
+import { takesPart } from '@/modules/comparison/trading';
+import type { Compared, Figures } from '@/modules/figures/figures';
+
+export const money = (format: Format, dirhams: Dirhams): string => format.money(toRiyals(dirhams));
+
+/** A row for an amount, with its share of `whole` when there is one. */
+export function amountRow(format: Format, label: string, amount: Dirhams, whole: Dirhams = 0): DetailRow {
+  const share = whole > 0 ? Math.round((amount / whole) * 1e4) / 1e4 : null;
+  return { label, value: toRiyals(amount), share, display: money(format, amount) };
+}
+
+/** The top of every page about a window's takings: the window, and its comparison or the lack of one. */
+export function comparedHeading({ wording }: Figures, { windows, comparison }: Compared): TileDetail {
+  const spelled = wording.windows(windows);
+  return { windowLabel: spelled.current.label, comparison, windows: spelled };
+}
+
+export const byTakings = (a: BranchFacts, b: BranchFacts): number =>
+  b.current.takings - a.current.takings || a.id - b.id;
+
+export function branchRow({ format }: Figures, compared: Compared, branch: BranchFacts): DetailRow {
+  return {
+    ...amountRow(format, branch.label, branch.current.takings, compared.verdict.takings),
+    comparison: compared.comparisonOf([branch]),
+  };
+}
+
+/** Each branch with its own takings and verdict, largest first. Long-closed branches are left out. */
+export function branchRows(figures: Figures, compared: Compared): DetailRow[] {
+  const matters = (branch: BranchFacts): boolean =>
+    branch.closedFrom === null || branch.current.takings !== 0 || takesPart(branch, compared.windows);
+  return compared.branches
+    .filter(matters)
+    .sort(byTakings)
+    .map((branch) => branchRow(figures, compared, branch));
+}

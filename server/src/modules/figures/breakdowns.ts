@@ -1,0 +1,79 @@
+import type { Dirhams } from '@owner-dashboard/shared';
+import type { Db } from '@/database/database';
+import { endOf, type Window } from '@/modules/comparison/windows';
+import { DIMENSION, partsOf, QUANTITY_SCALE, type Dimension } from '@/modules/sales/parts';
+import { firstDayOf, LAST_MINUTE, lastDayOf, monthOf, rangeOf } from '@/time/calendar';
+import { listSalesAfter, sumParts, type LateSale, type PartSum } from './figures.repository';
+import { Memo } from './memo';
+import { periodsOf } from './periods';
+import type { Selection } from './scope';
+import { windowKey } from './takings';
+
+/** What was recorded under one key (a label's id, an hour: see DIMENSION), or by one branch. */
+export interface Slice {
+  id: number;
+  amount: Dirhams;
+  /** Units sold, for items. */
+  units: number;
+}
+
+/** A month so far is that month less its later days, which are nearly always empty and so cost nothing. */
+function periodsFor({ from, to }: Window): { plus: number[]; minus: number[] } {
+  const month = monthOf(to);
+  if (from > firstDayOf(month) || from === to) return { plus: periodsOf(from, to), minus: [] };
+  return { plus: periodsOf(from, lastDayOf(month)), minus: rangeOf(to + 1, lastDayOf(month)) };
+}
+
+/** A scope's sales split by a dimension. Sales that lack the field are in no slice; no slices means none has it. */
+export class Breakdowns {
+  private readonly slices = new Memo<Promise<Slice[]>>();
+  private readonly lateSales = new Memo<Promise<LateSale[]>>();
+
+  constructor(
+    private readonly db: Db,
+    private readonly selection: Selection,
+  ) {}
+
+  /** A slice for each key, largest amount first. */
+  by(dimension: Dimension, window: Window): Promise<Slice[]> {
+    return this.slices.get(`${dimension} ${windowKey(window)}`, () => this.sum(DIMENSION[dimension], window));
+  }
+
+  /** A slice of one key for each branch that has it, largest amount first. */
+  byBranch(dimension: Dimension, key: number, window: Window): Promise<Slice[]> {
+    return this.sum(DIMENSION[dimension], window, key);
+  }
+
+  private async sum(dimension: number, window: Window, onlyKey?: number): Promise<Slice[]> {
+    const { branchIds, rollupIds } = this.selection;
+    const rows = await sumParts(
+      this.db,
+      dimension,
+      periodsFor(window),
+      onlyKey === undefined ? rollupIds : branchIds,
+      onlyKey,
+    );
+    const sums = new Map<number, PartSum>(rows.map((row) => [row.id, row]));
+    for (const sale of await this.salesAfterCut(window)) {
+      for (const [partDimension, key, amount, quantity] of partsOf(sale)) {
+        const wanted = partDimension === dimension && (onlyKey ?? key) === key;
+        const sum = wanted && sums.get(onlyKey === undefined ? key : sale.branch_id);
+        if (!sum) continue;
+        sum.amount -= amount;
+        sum.quantity -= quantity;
+        sum.records -= 1;
+      }
+    }
+    return rows
+      .filter(({ records }) => records > 0)
+      .map(({ id, amount, quantity }) => ({ id, amount, units: quantity / QUANTITY_SCALE }))
+      .sort((a, b) => b.amount - a.amount || a.id - b.id);
+  }
+
+  private async salesAfterCut(window: Window): Promise<LateSale[]> {
+    if (window.cut === LAST_MINUTE) return [];
+    return this.lateSales.get(`${window.to} ${window.cut}`, () =>
+      listSalesAfter(this.db, endOf(window), this.selection.branchIds),
+    );
+  }
+}

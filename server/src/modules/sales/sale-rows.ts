@@ -1,0 +1,107 @@
+import type { Day, Dirhams } from '@owner-dashboard/shared';
+import type { Db } from '@/database/database';
+import { BranchFinder, type BranchName } from '@/modules/company/branch-finder';
+import { requireCompany } from '@/modules/company/company.repository';
+import { momentOf } from '@/time/wall-clock';
+import { labelIds, type NamedDimension } from './labels';
+import { DIMENSION, QUANTITY_SCALE, type Part } from './parts';
+import type { SaleRow } from './sales.tables';
+
+/** A checked sale, from the live feed or a file. */
+export interface Sale extends BranchName {
+  id: string;
+  till?: string | undefined;
+  /** Its instant, in milliseconds. */
+  at: number;
+  total: Dirhams;
+  payments?: { method: string; amount: Dirhams }[] | undefined;
+  orderType?: string | undefined;
+  deliveryApp?: string | undefined;
+  commission?: Dirhams | undefined;
+  loyalty?: boolean | undefined;
+  lines?: { item: string; quantity: number; amount: Dirhams }[] | undefined;
+  voided?: boolean | undefined;
+}
+
+/** Where a batch of sales came from, and when. */
+export interface Source {
+  receivedAt: number;
+  importId: number | null;
+}
+
+/** Receipt numbers may restart daily, and a refund may carry its sale's id. Days lead, to keep writes local. */
+export function saleKey(day: Day, branchId: number, sale: Pick<Sale, 'id' | 'till' | 'total'>): string {
+  return JSON.stringify([day, branchId, sale.id, sale.till ?? '', sale.total < 0 ? 1 : 0]);
+}
+
+type LabelId = (dimension: NamedDimension, name: string) => number;
+
+async function labelsFor(db: Db, sales: readonly Sale[]): Promise<LabelId> {
+  const ids = {
+    payment: await labelIds(
+      db,
+      'payment',
+      sales.flatMap((sale) => sale.payments?.map(({ method }) => method) ?? []),
+    ),
+    orderType: await labelIds(
+      db,
+      'orderType',
+      sales.flatMap((sale) => sale.orderType ?? []),
+    ),
+    deliveryApp: await labelIds(
+      db,
+      'deliveryApp',
+      sales.flatMap((sale) => sale.deliveryApp ?? []),
+    ),
+    item: await labelIds(
+      db,
+      'item',
+      sales.flatMap((sale) => sale.lines?.map(({ item }) => item) ?? []),
+    ),
+  };
+  return (dimension, name) => ids[dimension].get(name) ?? 0;
+}
+
+function storedParts(sale: Sale, idOf: LabelId): string {
+  const parts: Part[] = [];
+  const app = sale.deliveryApp === undefined ? 0 : idOf('deliveryApp', sale.deliveryApp);
+  for (const { method, amount } of sale.payments ?? [])
+    parts.push([DIMENSION.payment, idOf('payment', method), amount, 0]);
+  if (sale.orderType !== undefined)
+    parts.push([DIMENSION.orderType, idOf('orderType', sale.orderType), sale.total, 0]);
+  if (app) parts.push([DIMENSION.deliveryApp, app, sale.total, 0]);
+  if (sale.commission !== undefined) parts.push([DIMENSION.commission, app, sale.commission, 0]);
+  if (sale.loyalty !== undefined) parts.push([DIMENSION.loyalty, Number(sale.loyalty), sale.total, 0]);
+  for (const { item, quantity, amount } of sale.lines ?? []) {
+    // Tills differ on whether a refunded line's quantity is negative. Either way it is units handed back.
+    const units = sale.total < 0 && amount < 0 ? -Math.abs(quantity) : quantity;
+    parts.push([DIMENSION.item, idOf('item', item), amount, Math.round(units * QUANTITY_SCALE)]);
+  }
+  // In a fixed order, a sale whose lines are listed another way round is still the same sale.
+  return JSON.stringify(parts.sort((a, b) => a[0] - b[0] || a[1] - b[1] || a[2] - b[2] || a[3] - b[3]));
+}
+
+/** Sales as they would be stored. Branches, brands and labels are made on first sight. */
+export async function toSaleRows(db: Db, sales: readonly Sale[], source: Source): Promise<SaleRow[]> {
+  const { timeZone } = await requireCompany(db);
+  const finder = await BranchFinder.load(db);
+  const idOf = await labelsFor(db, sales);
+  const rows: SaleRow[] = [];
+  for (const [index, sale] of sales.entries()) {
+    const branchId = await finder.findOrCreate(sale, `sales[${index}].branch`);
+    const { day, minute } = momentOf(sale.at, timeZone);
+    rows.push({
+      key: saleKey(day, branchId, sale),
+      branch_id: branchId,
+      at: sale.at,
+      day,
+      minute,
+      total: sale.total,
+      voided: sale.voided ? 1 : 0,
+      parts: storedParts(sale, idOf),
+      received_at: source.receivedAt,
+      import_id: source.importId,
+    });
+  }
+  return rows;
+}

@@ -1,0 +1,58 @@
+import type { Db } from '@/database/database';
+import { markFedLive } from './feeds';
+import { toSaleRows, type Sale, type Source } from './sale-rows';
+import { applySaleChanges, findSales, type SaleChange } from './sales.repository';
+import type { SaleRow } from './sales.tables';
+
+export interface Outcome {
+  added: number;
+  updated: number;
+  unchanged: number;
+}
+
+const saysTheSame = (a: SaleRow, b: SaleRow): boolean =>
+  a.at === b.at && a.total === b.total && a.voided === b.voided && a.parts === b.parts;
+
+/** What storing these rows would do to those already stored. A void is final; any other change replaces. */
+export function planSales(
+  rows: readonly SaleRow[],
+  stored: ReadonlyMap<string, SaleRow>,
+): { outcome: Outcome; changes: SaleChange[] } {
+  const outcome = { added: 0, updated: 0, unchanged: 0 };
+  const latest = new Map<string, SaleRow>();
+  for (const row of rows) {
+    const known = latest.get(row.key) ?? stored.get(row.key);
+    if (known && (known.voided || saysTheSame(known, row))) {
+      outcome.unchanged++;
+      // Once the live feed has been told that a sale is safe, undoing an import must not take it away.
+      if (row.import_id === null && known.import_id !== null)
+        latest.set(row.key, { ...known, import_id: null });
+    } else {
+      outcome[known ? 'updated' : 'added']++;
+      latest.set(row.key, row);
+    }
+  }
+  return {
+    outcome,
+    changes: [...latest].map(([key, after]) => ({ before: stored.get(key) ?? null, after })),
+  };
+}
+
+/** Stores a batch in the caller's write. Sending a sale again changes nothing; sending it changed replaces it. */
+export async function storeSales(
+  db: Db,
+  sales: readonly Sale[],
+  source: Source,
+): Promise<{ outcome: Outcome; rows: SaleRow[]; changes: SaleChange[] }> {
+  const rows = await toSaleRows(db, sales, source);
+  const plan = planSales(
+    rows,
+    await findSales(
+      db,
+      rows.map(({ key }) => key),
+    ),
+  );
+  await applySaleChanges(db, plan.changes);
+  if (source.importId === null) await markFedLive(db, [...new Set(rows.map((row) => row.branch_id))]);
+  return { ...plan, rows };
+}

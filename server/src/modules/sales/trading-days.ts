@@ -1,0 +1,151 @@
+import type { Day } from '@owner-dashboard/shared';
+import { sql } from 'kysely';
+import { inBatches } from '@/database/batches';
+import type { Db } from '@/database/database';
+import type { DaySet } from '@/modules/comparison/branch-facts';
+import { rangeOf } from '@/time/calendar';
+import { DIMENSION } from './parts';
+import type { SaleRow, SalesTables } from './sales.tables';
+
+// The verdict on a year asks about every day of two years for every branch, so days are kept as bits.
+const BLOCK_DAYS = 30;
+const blockOf = (day: Day): number => Math.floor(day / BLOCK_DAYS);
+const bitOf = (day: Day): number => 1 << (day % BLOCK_DAYS);
+const daysIn = (block: number, bits: number): Day[] =>
+  rangeOf(block * BLOCK_DAYS, (block + 1) * BLOCK_DAYS - 1).filter((day) => bits & bitOf(day));
+
+type BlockRow = SalesTables['trading_days'];
+
+export interface TradingDays {
+  sold: DaySet;
+  soldLate: DaySet;
+}
+
+function loadBlocks(db: Db, branchIds: readonly number[], blocks: readonly number[]): Promise<BlockRow[]> {
+  return db
+    .selectFrom('trading_days')
+    .selectAll()
+    .where('block', 'in', blocks)
+    .where('branch_id', 'in', branchIds)
+    .execute();
+}
+
+/** The days on which each branch sold, good for asking about any day of the given ranges. */
+export async function loadTradingDays(
+  db: Db,
+  branchIds: readonly number[],
+  ranges: readonly { from: Day; to: Day }[],
+): Promise<(branchId: number) => TradingDays> {
+  const blocks = [...new Set(ranges.flatMap(({ from, to }) => rangeOf(blockOf(from), blockOf(to))))];
+  const byBranch = new Map(branchIds.map((id) => [id, new Map<number, BlockRow>()]));
+  for (const row of branchIds.length > 0 ? await loadBlocks(db, branchIds, blocks) : [])
+    byBranch.get(row.branch_id)?.set(row.block, row);
+  return (branchId) => {
+    const rows = byBranch.get(branchId);
+    return {
+      sold: { has: (day) => ((rows?.get(blockOf(day))?.sold ?? 0) & bitOf(day)) !== 0 },
+      soldLate: { has: (day) => ((rows?.get(blockOf(day))?.sold_late ?? 0) & bitOf(day)) !== 0 },
+    };
+  };
+}
+
+export async function lastTradingDay(db: Db, branchId: number, upTo: Day): Promise<Day | null> {
+  const rows = await db
+    .selectFrom('trading_days')
+    .select(['block', 'sold'])
+    .where('branch_id', '=', branchId)
+    .where('block', '<=', blockOf(upTo))
+    .where('sold', '>', 0)
+    .orderBy('block', 'desc')
+    .limit(2)
+    .execute();
+  return rows.flatMap(({ block, sold }) => daysIn(block, sold).reverse()).find((day) => day <= upTo) ?? null;
+}
+
+async function updateFirstSale(db: Db, branchId: number): Promise<void> {
+  const block = await db
+    .selectFrom('trading_days')
+    .select(['block', 'sold'])
+    .where('branch_id', '=', branchId)
+    .where('sold', '>', 0)
+    .orderBy('block')
+    .limit(1)
+    .executeTakeFirst();
+  const day = block && daysIn(block.block, block.sold)[0];
+  const first =
+    day === undefined
+      ? undefined
+      : await db
+          .selectFrom('sales')
+          .select('minute')
+          .where('day', '=', day)
+          .where('branch_id', '=', branchId)
+          .where(sql<boolean>`voided = 0 and total > 0`)
+          .orderBy('minute')
+          .limit(1)
+          .executeTakeFirst();
+  const values = { first_day: day ?? null, first_minute: first?.minute ?? null };
+  await db
+    .insertInto('branch_feeds')
+    .values({ branch_id: branchId, ...values })
+    .onConflict((conflict) => conflict.column('branch_id').doUpdateSet(values))
+    .execute();
+}
+
+/** Brings trading days and first sales up to date, once the rollups of these sales' days have changed. */
+export async function updateTradingDays(
+  db: Db,
+  touched: readonly Pick<SaleRow, 'branch_id' | 'day'>[],
+): Promise<void> {
+  if (touched.length === 0) return;
+  const branchIds = [...new Set(touched.map((sale) => sale.branch_id))];
+  const days = [...new Set(touched.map((sale) => sale.day))];
+  const selling = new Set<string>();
+  for (const batch of inBatches(days)) {
+    const rows = await db
+      .selectFrom('rollups')
+      .select(['period', 'branch_id', 'key'])
+      .where('period', 'in', batch)
+      .where('branch_id', 'in', branchIds)
+      .where('dimension', '=', DIMENSION.total)
+      .where('quantity', '>', 0)
+      .execute();
+    for (const row of rows) selling.add(`${row.branch_id} ${row.period} ${row.key}`);
+  }
+
+  const stored = await loadBlocks(db, branchIds, [...new Set(days.map(blockOf))]);
+  const blocks = new Map(stored.map((row) => [`${row.branch_id} ${row.block}`, row]));
+  const changed = new Set<BlockRow>();
+  for (const { branch_id, day } of touched) {
+    const name = `${branch_id} ${blockOf(day)}`;
+    const row = blocks.get(name) ?? { block: blockOf(day), branch_id, sold: 0, sold_late: 0 };
+    const late = selling.has(`${branch_id} ${day} 1`);
+    const withBit = (bits: number, on: boolean): number => (on ? bits | bitOf(day) : bits & ~bitOf(day));
+    const bits = {
+      sold: withBit(row.sold, late || selling.has(`${branch_id} ${day} 0`)),
+      sold_late: withBit(row.sold_late, late),
+    };
+    if (bits.sold !== row.sold || bits.sold_late !== row.sold_late) changed.add(Object.assign(row, bits));
+    blocks.set(name, row);
+  }
+  for (const batch of inBatches([...changed])) {
+    await db
+      .insertInto('trading_days')
+      .values(batch)
+      .onConflict((conflict) =>
+        conflict
+          .columns(['block', 'branch_id'])
+          .doUpdateSet({ sold: sql`excluded.sold`, sold_late: sql`excluded.sold_late` }),
+      )
+      .execute();
+  }
+
+  const feeds = await db
+    .selectFrom('branch_feeds')
+    .select(['branch_id', 'first_day'])
+    .where('branch_id', 'in', branchIds)
+    .execute();
+  const firstDays = new Map(feeds.map((feed) => [feed.branch_id, feed.first_day]));
+  const early = touched.filter(({ branch_id, day }) => day <= (firstDays.get(branch_id) ?? Infinity));
+  for (const branchId of new Set(early.map((sale) => sale.branch_id))) await updateFirstSale(db, branchId);
+}
