@@ -8,6 +8,13 @@ import {
 import type { BranchFacts } from '@/modules/comparison/branch-facts';
 import { takesPart } from '@/modules/comparison/trading';
 import type { Compared, Figures } from '@/modules/figures/figures';
+import type { Bucket } from '@/modules/figures/takings';
+import type { TileAnswer } from './tile';
+
+const partsText = defineText(
+  () => ({ soFar: (when: string) => `${when}, so far`, noRecords: 'No sales recorded' }),
+  () => ({ soFar: (when) => `${when}، حتى الآن`, noRecords: 'لا مبيعات مسجّلة' }),
+);
 
 export const money = (format: Format, dirhams: Dirhams): string => format.money(toRiyals(dirhams));
 
@@ -41,4 +48,24 @@ export function branchRows(figures: Figures, compared: Compared): DetailRow[] {
     .filter(matters)
     .sort(byTakings)
     .map((branch) => branchRow(figures, compared, branch));
+}
+
+/** A day's takings, with today marked "so far". */
+export function dayRow({ format, now }: Figures, { at, amount }: Bucket, whole: Dirhams): DetailRow {
+  const date = format.date(at, 'dddd D MMMM');
+  return amountRow(format, at === now.day ? partsText(format).soFar(date) : date, amount, whole);
+}
+
+/** A window's takings as a headline. A scope that has never sold has no figure, which is not a zero. */
+export function takingsHeadline(
+  { format }: Figures,
+  { branches, comparison }: Compared,
+): Omit<TileAnswer, 'caption' | 'detail'> {
+  const recorded = comparison.takings !== 0 || branches.some(({ firstSale }) => firstSale !== null);
+  return {
+    headline: recorded ? format.money(comparison.takings) : partsText(format).noRecords,
+    value: recorded ? comparison.takings : null,
+    comparable: comparison.comparable,
+    changePercent: comparison.changePercent,
+  };
 }
