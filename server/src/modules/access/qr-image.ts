@@ -1,0 +1,3 @@
+import { toDataURL } from 'qrcode';
+
+export const qrImageOf = (text: string): Promise<string> => toDataURL(text, { scale: 8 });
