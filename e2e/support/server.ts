@@ -14,8 +14,9 @@ export const runCommand = (args, env = {}) =>
   spawnSync(process.execPath, [CLI, ...args], { encoding: 'utf8', env: { ...process.env, ...env } });
 
 /** Starts `serve` or `demo` of the built program, and waits until it prints Head Office's address. */
-export async function startProgram(args, { dataDir = newFolder(), port = 0, env = {} } = {}) {
-  const child = spawn(process.execPath, [CLI, ...args, '--data', dataDir, '--port', String(port)], {
+export async function startProgram(args, { dataDir = newFolder(), port = 0, env = {}, launcher = [] } = {}) {
+  const [command, ...before] = [...launcher, process.execPath];
+  const child = spawn(command, [...before, CLI, ...args, '--data', dataDir, '--port', String(port)], {
     env: { ...process.env, ...env },
   });
   const exited = once(child, 'exit');
@@ -34,7 +35,7 @@ export async function startProgram(args, { dataDir = newFolder(), port = 0, env 
   const stop = async (signal = 'SIGTERM') => {
     client.close();
     child.kill(signal);
-    await exited;
+    return (await exited)[0];
   };
   const remove = async () => {
     await stop();
