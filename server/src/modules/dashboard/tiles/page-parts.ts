@@ -1,4 +1,5 @@
 import {
+  defineText,
   toRiyals,
   type DetailRow,
   type Dirhams,
