@@ -9,15 +9,18 @@ export const CLI = resolve(__dirname, '../..', process.env.BUILD_DIR ?? 'dist', 
 
 export const newFolder = () => mkdtempSync(join(tmpdir(), 'owner-dashboard-'));
 
+/** A real company's DATABASE_URL, left in the shell, must never receive a test's records. */
+const environment = (env) => ({ ...process.env, DATABASE_URL: '', ...env });
+
 /** Runs a command of the built program to its end. */
 export const runCommand = (args, env = {}) =>
-  spawnSync(process.execPath, [CLI, ...args], { encoding: 'utf8', env: { ...process.env, ...env } });
+  spawnSync(process.execPath, [CLI, ...args], { encoding: 'utf8', env: environment(env) });
 
 /** Starts `serve` or `demo` of the built program, and waits until it prints Head Office's address. */
 export async function startProgram(args, { dataDir = newFolder(), port = 0, env = {}, launcher = [] } = {}) {
   const [command, ...before] = [...launcher, process.execPath];
   const child = spawn(command, [...before, CLI, ...args, '--data', dataDir, '--port', String(port)], {
-    env: { ...process.env, ...env },
+    env: environment(env),
   });
   const exited = once(child, 'exit');
   let output = '';
