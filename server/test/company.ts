@@ -46,5 +46,6 @@ export async function startCompany({ now = undefined, ...details } = {}) {
     server.moveClock(Date.parse(iso) - server.context.clock());
     await Promise.all([company.signIn(), signInOffice()]);
   };
-  return { ...server, ...company, setNow };
+  const wait = (milliseconds) => setNow(new Date(server.context.clock() + milliseconds).toISOString());
+  return { ...server, ...company, setNow, wait };
 }

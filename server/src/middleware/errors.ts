@@ -3,6 +3,7 @@ import type { ErrorRequestHandler, Request, RequestHandler, Response } from 'exp
 import type { Logger } from 'winston';
 import { isStorageFailure } from '@/failure';
 import { invalid, notFound, Refusal } from '@/refusal';
+import { MAX_JSON_BYTES } from './bodies';
 import { formatFor, formatOf } from './locale';
 import { serverText } from './server.text';
 
@@ -25,8 +26,9 @@ export const noSuchRoute: RequestHandler = (request) => {
 function toRefusal(error: unknown, text: Text): Refusal {
   if (error instanceof Refusal) return error;
   if (isStorageFailure(error)) return new Refusal(507, 'cannot_store', text.cannotStore);
-  const { status = 500, type } = Object(error) as { status?: number; type?: string };
-  if (status === 413) return new Refusal(413, 'too_large', text.tooLarge);
+  const { status = 500, type, limit } = Object(error) as { status?: number; type?: string; limit?: number };
+  if (status === 413)
+    return new Refusal(413, 'too_large', limit === MAX_JSON_BYTES ? text.tooMuchJson : text.tooLarge);
   if (type === 'entity.parse.failed') return invalid(text.notJson);
   if (status === 404) return notFound(text.noSuchRoute);
   return status < 500

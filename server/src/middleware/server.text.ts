@@ -6,8 +6,9 @@ export const serverText = defineText(
     noSuchRoute: 'There is nothing at this address.',
     notJson: 'The request is not valid JSON.',
     unreadable: 'The request could not be read.',
-    tooLarge: 'The request is too large: send at most 5 MB at a time.',
-    cannotStore: 'The server could not save this, because its disk is full or failing. Nothing was stored.',
+    tooLarge: 'The request is too large.',
+    tooMuchJson: 'The request is too large: send at most 5 MB at a time.',
+    cannotStore: 'The server could not save this, because its disk is full or failing.',
     failed: 'Something went wrong on the server. Try again shortly.',
     pairTitle: 'Connect your phone',
     pairSteps:
@@ -19,7 +20,8 @@ export const serverText = defineText(
     notJson: 'الطلب ليس بصيغة JSON صحيحة.',
     unreadable: 'تعذّرت قراءة الطلب.',
     tooLarge: 'حجم الطلب أكبر من المسموح به.',
-    cannotStore: 'تعذّر الحفظ لأن قرص الخادم ممتلئ أو معطّل. لم يُحفظ أي شيء.',
+    tooMuchJson: 'حجم الطلب أكبر من خمسة ميغابايت.',
+    cannotStore: 'تعذّر الحفظ لأن قرص الخادم ممتلئ أو معطّل.',
     failed: 'حدث خطأ في الخادم. حاول مرة أخرى بعد قليل.',
     pairTitle: 'اربط هاتفك',
     pairSteps:

@@ -17,7 +17,7 @@ import { signInWithOtp, signInWithPin } from './sign-in.service';
 const DEVICE_NAME_LENGTH = 100;
 const codeField = Joi.string().required();
 const deviceNameField = Joi.string()
-  .replace(/\p{Cc}/gu, ' ')
+  .replace(/\p{Cc}/gu, '')
   .trim()
   .truncate()
   .max(DEVICE_NAME_LENGTH)
