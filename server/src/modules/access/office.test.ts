@@ -9,14 +9,12 @@ describe('a server that is not set up', () => {
   afterEach(() => server.stop());
 
   const setUp = (changes = {}) =>
-    server
-      .as()
-      .post('/office/api/setup', {
-        token: server.setupToken,
-        companyName: 'New Group',
-        ...OFFICE_LOGIN,
-        ...changes,
-      });
+    server.as().post('/office/api/setup', {
+      token: server.setupToken,
+      companyName: 'New Group',
+      ...OFFICE_LOGIN,
+      ...changes,
+    });
 
   test('answers phones and tills with 503, never with the 401 that would wipe a phone', async () => {
     const client = server.as({ 'X-Company-Key': 'a key of the real folder' });
