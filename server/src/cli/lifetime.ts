@@ -1,11 +1,12 @@
 import { openContext, refuseEmptyFolder, type Storage } from '@/config/data-folder';
 import type { AppContext } from '@/context';
 
-/** Resolves at the first Ctrl-C or service stop. A second one ends the process at once. */
+/** Resolves at the first Ctrl-C or service stop. A later one ends the process at once. */
 export function stopRequested(): Promise<void> {
   return new Promise((resolve) => {
     const stop = (): void => {
-      process.off('SIGINT', stop).off('SIGTERM', stop);
+      // Under `npm run`, one Ctrl-C arrives twice: from the terminal, and again from npm.
+      setTimeout(() => process.off('SIGINT', stop).off('SIGTERM', stop), 1000).unref();
       resolve();
     };
     process.on('SIGINT', stop).on('SIGTERM', stop);
