@@ -1,1 +1,10 @@
-export default [];
+export default [
+  'create table home_tiles (ids text not null) strict',
+  `create table custom_cards (
+    id integer primary key autoincrement,
+    name text not null,
+    name_ar text,
+    source text not null,
+    label_ids text not null
+  ) strict`,
+];
