@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@owner-dashboard/shared';
 import { useState, type ReactElement } from 'react';
-import { Choice } from '../home/Choice';
+import { Choice } from '../../components/Choice';
 import { ListCard } from '../../components/Card';
 import { Page, Scroller } from '../../components/Page';
 import { Sheet } from '../../components/Sheet';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Choice } from '../home/Choice';
+import { Choice } from '../../components/Choice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useLocale, useText } from '../../context/LocaleContext';
