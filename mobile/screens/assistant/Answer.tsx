@@ -1,6 +1,7 @@
 import type { AssistantTurn } from '@owner-dashboard/shared';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { keepAmountsWhole } from '../../components/figures/amounts';
 import { AnswerCard } from '../../components/figures/AnswerCard';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
@@ -9,16 +10,8 @@ import { useLocale, useText } from '../../context/LocaleContext';
 import { assistantText } from '../../i18n/assistant';
 import { space, TOUCH_TARGET } from '../../theme';
 import { useConversation } from './ConversationContext';
+import { spokenText } from './spokenText';
 import type { ReadAloud } from './useReadAloud';
-
-/** The answer's sentence, then in full each review that only its cards hold. */
-function spokenText({ text, cards }: AssistantTurn): string {
-  const rows = cards.flatMap((card) => card.detail?.rows ?? []);
-  const reviews = rows.flatMap((row) =>
-    row.text && !text.includes(row.text) ? `${row.label}, ${row.display}. ${row.text}` : [],
-  );
-  return [text, ...reviews].join('\n');
-}
 
 export function Answer({ turn, readAloud }: { turn: AssistantTurn; readAloud: ReadAloud }): ReactElement {
   const text = useText(assistantText);
@@ -35,7 +28,7 @@ export function Answer({ turn, readAloud }: { turn: AssistantTurn; readAloud: Re
 
   return (
     <View testID="answer" style={styles.answer}>
-      <Text selectable>{turn.text}</Text>
+      <Text selectable>{keepAmountsWhole(turn.text)}</Text>
       {turn.cards.map((card, index) => (
         <AnswerCard key={index} tile={card} />
       ))}

@@ -74,7 +74,7 @@ test.each([
   await app.tap('How are sales today?');
   jest.clearAllMocks();
   await app.tap('Read aloud');
-  expect(Speech.speak).toHaveBeenCalledWith(expect.stringMatching(ANSWER), expect.anything());
+  expect(Speech.speak).toHaveBeenCalledWith('Takings today are 8123.45 riyals.', expect.anything());
   expect(Speech.stop).not.toHaveBeenCalled();
   await act();
   expect(Speech.stop).toHaveBeenCalledTimes(1);

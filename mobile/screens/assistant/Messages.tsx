@@ -6,6 +6,7 @@ import { Scroller } from '../../components/Page';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useText } from '../../context/LocaleContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { assistantText } from '../../i18n/assistant';
 import { commonText } from '../../i18n/common';
 import { cardSurface, palette, radius, space } from '../../theme';
@@ -40,6 +41,8 @@ export function Messages({ readAloud }: { readAloud: ReadAloud }): ReactElement 
   const text = useText(assistantText);
   const common = useText(commonText);
   const { turns, pending, retry } = useConversation();
+  const failure = pending?.stage === 'failed' ? (pending.refusal ?? text.notAnswered) : null;
+  useAnnouncement(pending ? failure : (turns.at(-1)?.text ?? null));
   const scroller = useRef<ScrollView>(null);
   const exchanges = turns.flatMap((turn, index) =>
     turn.role === 'user' ? { question: turn.text, answer: turns[index + 1] } : [],
@@ -69,10 +72,10 @@ export function Messages({ readAloud }: { readAloud: ReadAloud }): ReactElement 
       {pending && (
         <View onLayout={scrollHere} style={styles.exchange}>
           <Question text={pending.question.text} />
-          {pending.stage === 'failed' ? (
+          {failure ? (
             <>
               <Text role="alert" ink="red">
-                {pending.refusal ?? text.notAnswered}
+                {failure}
               </Text>
               <Button kind="secondary" label={common.retry} onPress={retry} />
             </>

@@ -6,6 +6,7 @@ import { Field } from '../../components/Field';
 import { Text } from '../../components/Text';
 import { useConnection } from '../../context/ConnectionContext';
 import { useText } from '../../context/LocaleContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { commonText } from '../../i18n/common';
 import { inboxText } from '../../i18n/inbox';
 import { useInbox } from './InboxContext';
@@ -28,6 +29,8 @@ export function HandleForm({ item, reachable, onRetry }: HandleFormProps): React
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
   const reasonMissing = item.isMoney && !isReasonEnough(reason);
+  const reasonError = tried && reasonMissing ? text.reasonTooShort : null;
+  useAnnouncement(failure ?? reasonError);
   const connected = online && reachable;
 
   function type(typed: string): void {
@@ -61,7 +64,7 @@ export function HandleForm({ item, reachable, onRetry }: HandleFormProps): React
           value={reason}
           onChangeText={type}
           maxLength={REASON_LENGTH.max}
-          error={tried && reasonMissing ? text.reasonTooShort : null}
+          error={reasonError}
           style={styles.reason}
         />
       )}

@@ -71,6 +71,18 @@ test("uses the owner's voice while it is installed, and otherwise a local one", 
   expect(lastOptions().voice).toBe(Platform.OS === 'ios' ? undefined : 'ar-xa-x-arc-local');
 });
 
+test('a review in the other language is read by a voice of that language', () => {
+  const text = 'فرع لوسيل: The rice was cold, 2 times. 15 ريالًا';
+  const onEnd = jest.fn();
+  speak({ text, language: 'ar', voices: [...voices, { id: 'en-gb-x-gba-local', locale: 'en-GB' }], onEnd });
+  while (onEnd.mock.calls.length === 0) lastOptions().onDone();
+  expect(Speech.speak.mock.calls.map(([words, { language }]) => [language, words])).toEqual([
+    ['ar', 'فرع لوسيل: '],
+    ['en', 'The rice was cold, 2 times'],
+    ['ar', '. 15 ريالًا'],
+  ]);
+});
+
 test('says nothing when the language has no local voice', () => {
   const onEnd = jest.fn();
   speak({ text: 'QAR 100.00', language: 'en', voices, onEnd });

@@ -13,6 +13,12 @@ export interface Voice {
 /** Android says nothing at all past 4,000 UTF-16 units, so text is read in parts that end between words. */
 const PART = /[\s\S]{1,1000}(?=\s|$)|[\s\S]{1,1000}/gu;
 
+/** From a script's first letter to its last, with none of the other script's between. */
+const PASSAGE_IN = {
+  ar: /([\u0621-\u064A](?:[^A-Za-z]*[\u0621-\u0652])?)/,
+  en: /([A-Za-z](?:[^\u0621-\u064A]*[A-Za-z])?)/,
+};
+
 /** A voice that works through a vendor's server would be sent the company's figures. */
 function staysOnDevice(voice: Speech.Voice): boolean {
   if (Platform.OS === 'android') return voice.identifier.endsWith('-local');
@@ -42,6 +48,20 @@ export function chooseVoice(language: Language, voice?: Voice): void {
   preferences.write(`voice.${language}`, voice?.id ?? '');
 }
 
+function voiceFor(voices: Voice[], language: Language): Voice | undefined {
+  // Only on iOS is the system's own choice sure to be local.
+  return chosenVoice(voices, language) ?? (Platform.OS === 'ios' ? undefined : voicesOf(voices, language)[0]);
+}
+
+/** A voice may skip a script that is not its own, so an Arabic review in an English answer gets an Arabic voice. */
+function partsOf(text: string, language: Language, voices: Voice[]): { words: string; language: Language }[] {
+  const other = language === 'ar' ? 'en' : 'ar';
+  const passages = voicesOf(voices, other).length > 0 ? text.split(PASSAGE_IN[other]) : [text];
+  return passages.flatMap((passage, index) =>
+    (passage.match(PART) ?? []).map((words) => ({ words, language: index % 2 === 0 ? language : other })),
+  );
+}
+
 interface Reading {
   text: string;
   language: Language;
@@ -52,14 +72,11 @@ interface Reading {
 
 /** Reads the text to its end, and returns the way to stop it. */
 export function speak({ text, language, voices, onEnd }: Reading): () => void {
-  const [firstVoice] = voicesOf(voices, language);
-  if (!firstVoice) {
+  if (voicesOf(voices, language).length === 0) {
     onEnd('no_voice');
     return () => undefined;
   }
-  // Only on iOS is the system's own choice sure to be local.
-  const voice = chosenVoice(voices, language) ?? (Platform.OS === 'ios' ? undefined : firstVoice);
-  const parts = [...(text.match(PART) ?? [])];
+  const parts = partsOf(text, language, voices);
   let stopped = false;
   const end: Reading['onEnd'] = (outcome) => {
     if (!stopped) onEnd(outcome);
@@ -67,10 +84,10 @@ export function speak({ text, language, voices, onEnd }: Reading): () => void {
   const sayNext = (): void => {
     const part = parts.shift();
     if (stopped || part === undefined) return end('done');
-    Speech.speak(part, {
+    Speech.speak(part.words, {
       // Android understands `ar`, but not `ar-SA`.
-      language,
-      voice: voice?.id,
+      language: part.language,
+      voice: voiceFor(voices, part.language)?.id,
       onDone: sayNext,
       onStopped: () => end('done'),
       onError: () => end('failed'),
