@@ -6,6 +6,7 @@ import { formatOf } from '@/middleware/locale';
 import { validate } from '@/middleware/validate';
 import { Figures } from '@/modules/figures/figures';
 import { companyFor, dashboardFor } from './dashboard.service';
+import { tileSetupRoutes } from './tile-setup.routes';
 import { tilePage } from './tiles.service';
 
 const viewSchema = Joi.object<{ scope: string; period: Period }>({
@@ -43,5 +44,5 @@ export function dashboardRoutes({ database, clock }: AppContext): ModuleRoutes {
         ),
       );
     });
-  return { phone };
+  return { phone, office: tileSetupRoutes(database) };
 }

@@ -4,6 +4,8 @@ import { isClosedBy } from '@/modules/comparison/branch-facts';
 import { needsALook } from '@/modules/comparison/trading';
 import type { Figures } from '@/modules/figures/figures';
 import { lineFor } from '@/modules/figures/line';
+import { inboxStanding } from '@/modules/inbox/inbox.repository';
+import { gridFor } from './tiles.service';
 
 export type Hero = Omit<Dashboard, 'tiles' | 'unread' | 'inboxSequence'>;
 
@@ -23,7 +25,11 @@ export async function heroFor(figures: Figures, period: Period): Promise<Hero> {
 }
 
 export async function dashboardFor(figures: Figures, period: Period): Promise<Dashboard> {
-  return { ...(await heroFor(figures, period)), tiles: [], unread: 0, inboxSequence: 0 };
+  return {
+    ...(await heroFor(figures, period)),
+    tiles: await gridFor(figures, period),
+    ...(await inboxStanding(figures.db)),
+  };
 }
 
 /** The company as the scope picker shows it. `figures` is for the scope `all`. */

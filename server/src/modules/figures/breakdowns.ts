@@ -15,6 +15,8 @@ export interface Slice {
   amount: Dirhams;
   /** Units sold, for items. */
   units: number;
+  /** How many sales, payments or lines were summed. */
+  records: number;
 }
 
 /** A month so far is that month less its later days, which are nearly always empty and so cost nothing. */
@@ -66,7 +68,7 @@ export class Breakdowns {
     }
     return rows
       .filter(({ records }) => records > 0)
-      .map(({ id, amount, quantity }) => ({ id, amount, units: quantity / QUANTITY_SCALE }))
+      .map(({ id, amount, quantity, records }) => ({ id, amount, units: quantity / QUANTITY_SCALE, records }))
       .sort((a, b) => b.amount - a.amount || a.id - b.id);
   }
 

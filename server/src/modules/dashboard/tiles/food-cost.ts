@@ -1,0 +1,3 @@
+import { costShareTile } from './cost-share';
+
+export const foodCostTile = costShareTile('food', 'share');

@@ -1,0 +1,3 @@
+import { costShareTile } from './cost-share';
+
+export const payrollTile = costShareTile('payroll', 'amount');
