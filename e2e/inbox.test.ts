@@ -131,12 +131,16 @@ test('older items come a page at a time, and one handled there stays handled', a
   await button('Order 59').waitFor();
   expect((await stored()).map(({ title }) => title)).not.toContain('Order 00');
 
-  while ((await button('Order 00').count()) === 0) {
-    const last = button(/^Order|^Show older/).last();
-    await ((await last.innerText()) === 'Show older'
-      ? last.dispatchEvent('click')
-      : last.scrollIntoViewIfNeeded());
-  }
+  // The list draws only the rows near the screen.
+  const scrollTo = async (target) => {
+    while ((await target.count()) === 0)
+      await button(/^Order/)
+        .last()
+        .evaluate((row) => row.scrollIntoView());
+  };
+  await scrollTo(button('Order 10'));
+  await button('Show older').click();
+  await scrollTo(button('Order 00'));
   await button('Order 00').click();
   await button('Mark handled').click();
   await words('Handled').waitFor();
