@@ -2,6 +2,7 @@ import { Command, Option } from 'commander';
 import { openContext } from '@/config/data-folder';
 import { serverOptionsOf, type NetworkFlags } from '@/config/network';
 import type { AppContext } from '@/context';
+import { refuseDemoFolder } from '@/demo/state';
 import { issueSetupToken } from '@/modules/access/office.service';
 import { DEFAULT_TIME_ZONE } from '@/modules/company/company.repository';
 import { invalid } from '@/refusal';
@@ -43,6 +44,7 @@ async function serve(flags: NetworkFlags & { data: string }): Promise<void> {
   const context = await openContext(storageOf(flags), clockOf(flags.now));
   let server: RunningServer | undefined;
   try {
+    await refuseDemoFolder(context);
     server = await startServer(context, options);
     const stopped = stopRequested();
     console.log(await greeting(context, server, options));

@@ -7,4 +7,5 @@ export default [
     source text not null,
     label_ids text not null
   ) strict`,
+  'create table demo (opened_on integer not null, filled_to integer not null) strict',
 ];
