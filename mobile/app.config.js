@@ -41,6 +41,7 @@ module.exports = {
       'WRITE_EXTERNAL_STORAGE',
       'READ_MEDIA_IMAGES',
       'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
     ].map((name) => `android.permission.${name}`),
   },
   web: { name: 'Owner Dashboard: browser preview', output: 'single', favicon: './assets/icon.png' },

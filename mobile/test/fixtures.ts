@@ -78,6 +78,7 @@ export const inboxItem = {
   branchId: '1',
   branchName: 'West Bay',
   createdAt: '2027-01-06T08:00:00.000Z',
+  utcOffset: 180,
   status: 'open',
   read: false,
   isMoney: true,

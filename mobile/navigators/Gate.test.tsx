@@ -1,0 +1,116 @@
+import * as app from '../test/app';
+import { holds, shows, TODAY } from '../test/app';
+import { fakePhone } from '../test/fakePhone';
+import { fakeServer } from '../test/fakeServer';
+
+app.useFreshPhone();
+beforeEach(() => app.signIn());
+
+describe('the lock', () => {
+  test('stays open for 60 seconds away, and no longer', async () => {
+    await app.leave();
+    await app.pass(60_000);
+    await app.comeBack();
+    expect(shows(TODAY)).toBe(true);
+
+    await app.leave();
+    await app.pass(60_001);
+    await app.comeBack();
+    expect(shows(TODAY)).toBe(false);
+    expect(fakePhone.prompts).toHaveLength(1);
+  });
+
+  test('closes when the clock is set back', async () => {
+    await app.leave();
+    await app.pass(10_000);
+    jest.setSystemTime(Date.now() - 3_600_000);
+    await app.comeBack();
+    expect(shows('Locked')).toBe(true);
+  });
+
+  test('a failed prompt leaves a retry button and a way out, and does not come back by itself', async () => {
+    await app.relaunch();
+    await app.leave();
+    await app.pass(90_000);
+    await app.answerPrompt(false);
+    await app.comeBack();
+    expect(fakePhone.prompts).toEqual([]);
+    expect(shows('Disconnect this phone')).toBe(true);
+    expect(holds(TODAY)).toBe(false);
+
+    await app.tap('Try again');
+    await app.answerPrompt(true);
+    expect(shows(TODAY)).toBe(true);
+  });
+
+  test.each(['before', 'after'])(
+    'a slow prompt that ends %s the app is back does not lock it again',
+    async (order) => {
+      await app.relaunch();
+      await app.leave();
+      await app.pass(90_000);
+      if (order === 'after') await app.comeBack();
+      expect(fakePhone.prompts).toHaveLength(1);
+      await app.answerPrompt(true);
+      if (order === 'before') await app.comeBack();
+      expect(fakePhone.prompts).toEqual([]);
+      expect(shows(TODAY)).toBe(true);
+    },
+  );
+
+  test('a passcode removed while the app was away blocks it on return', async () => {
+    await app.leave();
+    fakePhone.securityLevel = 0;
+    const asked = fakeServer.requests.length;
+    await app.comeBack();
+    await app.pass(60_000);
+    expect(shows('Set a passcode on this phone to view figures')).toBe(true);
+    expect(holds(TODAY)).toBe(false);
+    expect(fakeServer.requests).toHaveLength(asked);
+  });
+});
+
+describe('storage', () => {
+  test('that cannot be read is retried, not taken as unpaired', async () => {
+    fakePhone.keychainFaults.add('read');
+    await app.relaunch();
+    expect(shows('Can’t open this phone’s secure storage') && shows('Disconnect this phone')).toBe(true);
+
+    fakePhone.keychainFaults.clear();
+    await app.tap('Try again');
+    await app.answerPrompt(true);
+    expect(shows(TODAY)).toBe(true);
+  });
+
+  test('left in the keychain from before a reinstall is discarded', async () => {
+    fakePhone.uninstall();
+    await app.relaunch();
+    expect(shows('Connect to your company')).toBe(true);
+    app.expectNothingStored();
+  });
+
+  test('that a wipe could not reach is wiped at the next start', async () => {
+    fakePhone.keychainFaults.add('remove');
+    fakeServer.revoke();
+    await app.pass(30_000);
+    expect(fakePhone.keychain.has('pairing')).toBe(true);
+
+    fakePhone.keychainFaults.clear();
+    await app.relaunch();
+    expect(shows('Connect to your company')).toBe(true);
+    app.expectNothingStored();
+  });
+
+  test('gives up a snapshot that was moved to another period', async () => {
+    await app.tap(/^Period/);
+    await app.choose(/^Yesterday/);
+    const sql = `UPDATE snapshots SET sealed = (SELECT sealed FROM snapshots WHERE key LIKE '%yesterday%')
+      WHERE key LIKE '%today%'`;
+    expect(fakePhone.database.prepare(sql).run().changes).toBe(1);
+    fakePhone.online = false;
+    await app.relaunch();
+    await app.answerPrompt(true);
+    expect(holds(/QAR/)).toBe(false);
+    expect(fakePhone.snapshots().filter(({ key }) => key.includes('today'))).toEqual([]);
+  });
+});
