@@ -1,6 +1,6 @@
 import { defineText, toRiyals } from '@owner-dashboard/shared';
 import { sumOf } from '@/modules/figures/takings';
-import { answerOn, nothingRecorded, partRows, shareCaption } from './shares';
+import { answerOn, nothingRecorded, splitRows, shareCaption } from './shares';
 import type { TileDefinition } from './tile';
 
 const brandsText = defineText(
@@ -33,7 +33,7 @@ export const brandsTile: TileDefinition = {
         : nothingRecorded(format, compared);
     return answerOn(figures, compared, headline, () => ({
       rowsTitle: brandsText(format).byBrand,
-      rows: partRows(format, brands).map((row, index) => ({
+      rows: splitRows(format, brands).map((row, index) => ({
         ...row,
         comparison: compared.comparisonOf(brands[index]?.branches ?? []),
       })),

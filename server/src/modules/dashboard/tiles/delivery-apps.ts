@@ -1,6 +1,6 @@
 import { defineText, toRiyals } from '@owner-dashboard/shared';
 import { money } from './page-parts';
-import { answerOn, named, nothingRecorded, partRows, shareCaption, totalOf, withRest } from './shares';
+import { answerOn, named, nothingRecorded, splitRows, shareCaption, totalOf, withRest } from './shares';
 import type { TileDefinition } from './tile';
 
 const appsText = defineText(
@@ -27,7 +27,7 @@ export const deliveryAppsTile: TileDefinition = {
           }
         : nothingRecorded(format, compared, text.lacking);
     return answerOn(figures, compared, headline, async () => {
-      const rows = partRows(format, withRest(format, await named(figures, apps), takings));
+      const rows = splitRows(format, withRest(format, await named(figures, apps), takings));
       return {
         rowsTitle: text.byApp,
         rows: rows.map((row, index) => (index < apps.length ? row : { ...row, caption: text.lacking })),

@@ -1,6 +1,6 @@
 import type { TextTable } from '@owner-dashboard/shared';
 import { money } from './page-parts';
-import { answerOn, named, nothingRecorded, partRows, shareOf, withRest, type Part } from './shares';
+import { answerOn, named, nothingRecorded, splitRows, shareOf, withRest, type Part } from './shares';
 import type { TileDefinition } from './tile';
 
 /** A tile that splits takings by one field of a sale, and leads with the largest part's share. */
@@ -34,7 +34,7 @@ export function leadingShareTile(
         : nothingRecorded(format, compared, text.lacking);
       return answerOn(figures, compared, headline, () => ({
         rowsTitle: text.rows,
-        rows: partRows(format, parts),
+        rows: splitRows(format, parts),
       }));
     },
   };

@@ -18,6 +18,7 @@ export const sharesText = defineText(
     notRecorded: 'Not recorded',
     noSales: 'No sales',
     noneInPeriod: 'None in this period',
+    noneReceived: 'None received yet',
     byBranch: 'By branch',
     ofTakings: (percent: number) => `${f.percent(percent)} of takings`,
     afterRefunds: 'After refunds',
@@ -26,6 +27,7 @@ export const sharesText = defineText(
     notRecorded: 'غير مسجّل',
     noSales: 'لا مبيعات',
     noneInPeriod: 'لا شيء في هذه الفترة',
+    noneReceived: 'لم يصل شيء بعد',
     byBranch: 'حسب الفرع',
     ofTakings: (percent) => `${f.percent(percent)} من المبيعات`,
     afterRefunds: 'بعد المبالغ المستردة',
@@ -57,6 +59,14 @@ export function partRows(format: Format, parts: readonly Part[]): DetailRow[] {
   return parts.map(({ label, amount }) => amountRow(format, label, amount, whole));
 }
 
+/** The rows of a split of the takings, each with its share in words. */
+export function splitRows(format: Format, parts: readonly Part[]): DetailRow[] {
+  const takings = totalOf(parts);
+  return partRows(format, parts).map((row, index) =>
+    row.share ? { ...row, caption: shareCaption(format, parts[index]?.amount ?? 0, takings) } : row,
+  );
+}
+
 /** The parts, and "Not recorded" for whatever they leave of the takings. */
 export function withRest(format: Format, parts: readonly Part[], takings: Dirhams): Part[] {
   const rest = takings - totalOf(parts);
@@ -84,9 +94,14 @@ type Headline = Omit<TileAnswer, 'comparable' | 'detail'>;
 /** The headline of a tile with nothing behind it. `lacking` names the field that the sales do not carry. */
 export function nothingRecorded(format: Format, { verdict }: Compared, lacking?: string): Headline {
   const text = sharesText(format);
-  return verdict.takings !== 0 && lacking
-    ? { headline: text.notRecorded, caption: lacking, value: null }
-    : { headline: text.noSales, caption: text.noneInPeriod, value: null };
+  if (verdict.takings !== 0 && lacking) return { headline: text.notRecorded, caption: lacking, value: null };
+  if (verdict.reason === 'records_incomplete')
+    return { headline: text.notRecorded, caption: text.noneReceived, value: null };
+  return {
+    headline: text.noSales,
+    caption: verdict.takings < 0 ? text.afterRefunds : text.noneInPeriod,
+    value: null,
+  };
 }
 
 /** A tile about a window's takings. Its page carries that window's comparison. */
