@@ -16,3 +16,6 @@ export function formatOf(request: Request): Format {
   const preferred = request.acceptsLanguages().find((tag) => /^(en|ar)\b/i.test(tag));
   return formatFor(parseLocaleTag(preferred ?? 'en'));
 }
+
+/** Head Office, tills and the command line are written to in English. */
+export const ENGLISH: Format = formatFor({ language: 'en', arabicDigits: false });

@@ -9,7 +9,7 @@ import {
   type TileSetup,
 } from '@owner-dashboard/shared';
 import type { Db } from '@/database/database';
-import { formatFor } from '@/middleware/locale';
+import { ENGLISH } from '@/middleware/locale';
 import { foldName } from '@/modules/company/names';
 import { labelNames, listLabels } from '@/modules/sales/labels';
 import { conflict, invalid, notFound } from '@/refusal';
@@ -33,10 +33,9 @@ const CARD_QUESTIONS: Record<CardSource, string> = {
 };
 
 export async function tileSetup(db: Db): Promise<TileSetup> {
-  const english = formatFor({ language: 'en', arabicDigits: false });
   const builtIn = BUILT_IN_TILES.map((type): TileChoice => {
     const { tile, question } = REGISTRY[type];
-    return { id: type, type, title: tile.title(english), question };
+    return { id: type, type, title: tile.title(ENGLISH), question };
   });
   const custom = (await listCustomCards(db)).map(({ id, name, source }): TileChoice => ({
     id,

@@ -4,7 +4,7 @@ import type { AppContext, ModuleRoutes } from '@/context';
 import type { Db } from '@/database/database';
 import { PAGE_SIZE, pageOf } from '@/database/keyset';
 import { callerOf } from '@/middleware/caller';
-import { formatFor, formatOf } from '@/middleware/locale';
+import { ENGLISH, formatOf } from '@/middleware/locale';
 import { validate } from '@/middleware/validate';
 import { requireCompany } from '@/modules/company/company.repository';
 import { inboxView, type InboxView } from './inbox-view';
@@ -12,8 +12,6 @@ import { listRows } from './inbox.repository';
 import { batchSchema, decisionSchema, handleSchema, listSchema, raiseSchema } from './inbox.schemas';
 import { decide, markHandled, markRead, raiseItem, requireItem, storeItems } from './inbox.service';
 import type { InboxRow } from './inbox.tables';
-
-const ENGLISH = formatFor({ language: 'en', arabicDigits: false });
 
 export function inboxRoutes({ database, clock }: AppContext): ModuleRoutes {
   const list =
