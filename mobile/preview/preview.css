@@ -38,11 +38,13 @@
 
 .panel {
   display: grid;
-  gap: 16px;
+  gap: 12px;
   box-sizing: border-box;
   width: 340px;
   max-width: 100%;
+  max-height: calc(100dvh - 24px);
   padding: 20px;
+  overflow: auto;
   border-radius: 16px;
   background: var(--card);
 }
@@ -128,6 +130,11 @@
 
 .row > * {
   flex: 1 1 auto;
+}
+
+.row > input {
+  flex: 1000 1 0;
+  min-width: 0;
 }
 
 .demo {
