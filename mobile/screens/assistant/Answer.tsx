@@ -19,6 +19,7 @@ export function Answer({ turn, readAloud }: { turn: AssistantTurn; readAloud: Re
   const { flag } = useConversation();
   const [report, setReport] = useState<'idle' | 'sending' | 'failed'>('idle');
   const reading = readAloud.reading?.id === turn.id ? readAloud.reading.state : null;
+  const answeredIn = turn.lang ?? language;
   const speaking = reading === 'speaking';
 
   async function reportWrong(): Promise<void> {
@@ -28,16 +29,16 @@ export function Answer({ turn, readAloud }: { turn: AssistantTurn; readAloud: Re
 
   return (
     <View testID="answer" style={styles.answer}>
-      <Text selectable>{keepAmountsWhole(turn.text)}</Text>
+      <Text selectable style={{ writingDirection: answeredIn === 'ar' ? 'rtl' : 'ltr' }}>
+        {keepAmountsWhole(turn.text)}
+      </Text>
       {turn.cards.map((card, index) => (
         <AnswerCard key={index} tile={card} />
       ))}
       <View style={styles.actions}>
         <Tappable
           aria-label={speaking ? text.stopReading : text.readAloud}
-          onPress={
-            speaking ? readAloud.stop : () => readAloud.read(turn.id, spokenText(turn), turn.lang ?? language)
-          }
+          onPress={speaking ? readAloud.stop : () => readAloud.read(turn.id, spokenText(turn), answeredIn)}
           style={styles.action}
         >
           <Icon

@@ -91,7 +91,9 @@ export function Messages({ readAloud }: { readAloud: ReadAloud }): ReactElement 
 export function Question({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.question}>
-      <Text ink="onSolid">{text}</Text>
+      <Text ink="onSolid" style={styles.asTyped}>
+        {text}
+      </Text>
     </View>
   );
 }
@@ -100,6 +102,7 @@ const styles = StyleSheet.create({
   welcome: { alignItems: 'center', gap: space.sm, paddingVertical: space.lg },
   starter: { ...cardSurface, padding: space.md },
   messages: { gap: space.gutter, paddingHorizontal: space.gutter, paddingVertical: space.sm },
+  asTyped: { writingDirection: 'auto', textAlign: 'auto' },
   exchange: { gap: space.gap },
   question: {
     alignSelf: 'flex-end',
