@@ -22,6 +22,8 @@ export interface AssistantTurn {
   createdAt: string;
   flaggedWrong: boolean;
   understood?: Understood | null;
+  /** The part of the topic that was asked for, such as the worst branch, which a follow-up keeps. */
+  focus?: string | undefined;
   /** The language that an answer is written in, and so the voice that reads it. */
   lang?: Language;
 }

@@ -1,0 +1,108 @@
+import type { DetailRow, TilePage } from '@owner-dashboard/shared';
+import { isClosedBy } from '@/modules/comparison/branch-facts';
+import { needsALook } from '@/modules/comparison/trading';
+import type { PeriodChoice } from '@/modules/comparison/windows';
+import { tilePage } from '@/modules/dashboard/tiles.service';
+import type { Figures } from '@/modules/figures/figures';
+import { has, read } from '../understanding/marks';
+import { NameBook } from '../understanding/names';
+import type { Query } from '../understanding/understand';
+import { APPS, METHODS, ORDER_TYPES } from '../vocabulary/concepts';
+import type { Topic } from '../vocabulary/topics';
+import { answersText } from './answers.text';
+import { inboxAnswer, REVIEWS_READ, reviewsAnswer } from './inbox-answers';
+import { heading, rowLine, rowLines, verdictLines, type Answer } from './sentences';
+
+const ROWS_READ = 12;
+const RUNNERS_UP = 4;
+const NO_NAMES = new NameBook([]);
+/** Their rows are the answer, and no headline sums them up. */
+const SPLITS: readonly Topic[] = ['payment', 'order_types'];
+const READ_OUT: readonly Topic[] = [
+  'delivery_apps',
+  'delivery_platforms',
+  'brands',
+  'needs_look',
+  'branches_selling',
+];
+
+const rowsOf = (page: TilePage): DetailRow[] => page.detail.rows ?? [];
+
+/** The leading or trailing row with any that tie with it, or every row. */
+function ranked(figures: Figures, page: TilePage, { topic, focus, period }: Query): Answer {
+  const text = answersText(figures.format);
+  const rank = focus === 'best' || focus === 'worst' ? focus : 'each';
+  const rows = rank === 'worst' ? [...rowsOf(page)].reverse() : rowsOf(page);
+  const title = topic === 'brands' ? text.lowestBrand : text.ranks[rank];
+  const top = heading(figures, title, page.detail.windowLabel, period);
+  const cards = [{ ...page, detail: { ...page.detail, rows } }];
+  if (rows.every(({ value }) => !value)) return { lines: [`${top}: ${text.noSales}`], cards };
+  const chosen = rank === 'each' ? rows : rows.filter(({ value }) => value === rows[0]?.value);
+  const whole = page.detail.comparison;
+  const reason = whole?.reason === 'records_incomplete' || rank === 'each' ? whole : chosen[0]?.comparison;
+  return { lines: [top, ...rowLines(figures, chosen, ROWS_READ), reason?.reasonText ?? ''], cards };
+}
+
+/** What a tile's page says, after its heading. */
+function tileLines(figures: Figures, page: TilePage, { topic, focus = '' }: Query): string[] {
+  const text = answersText(figures.format);
+  const rows = rowsOf(page);
+  const { comparison, notes = [] } = page.detail;
+  if (comparison && ['takings', 'month_so_far', 'last7', 'vs_previous7'].includes(topic)) {
+    const like = page.likeForLike
+      ? `${page.likeForLike.label.replace(' · ', text.comma)}: ${page.likeForLike.changeLabel}`
+      : '';
+    return [figures.format.money(comparison.takings), ...verdictLines(comparison), like];
+  }
+  const unfair = comparison && !comparison.comparable ? verdictLines(comparison) : [];
+  const summary = [page.headline, page.caption].filter(Boolean).join(' · ').replaceAll(' · ', text.comma);
+  const asked = [...METHODS, ...ORDER_TYPES, ...APPS].filter((kind) => focus.split(' ').includes(kind));
+  const named = rows.filter(({ label }) =>
+    has(read(label.replace(/^طلبات$/, 'talabat'), NO_NAMES).marks, ...asked),
+  );
+  const body = (): string[] => {
+    if (topic === 'complaints') return [summary, ...rowLines(figures, rows, REVIEWS_READ)];
+    if (page.value === null) return [summary];
+    if (named.length > 0) return rowLines(figures, named, ROWS_READ);
+    if (asked.length > 0) return [text.notAsked, ...rowLines(figures, rows, ROWS_READ)];
+    if (SPLITS.includes(topic)) return rowLines(figures, rows, ROWS_READ);
+    if (topic === 'top_seller')
+      return [summary, ...rows.slice(1, 1 + RUNNERS_UP).map((row) => rowLine(figures, row))];
+    return READ_OUT.includes(topic) ? [summary, ...rowLines(figures, rows, ROWS_READ)] : [summary];
+  };
+  return [...body(), ...notes, ...unfair];
+}
+
+/** Open branches with no sale that Needs a look leaves out, as they had none by this time last week either. */
+async function unsoldLine(figures: Figures): Promise<string> {
+  const { branches, windows } = await figures.compare('today');
+  const names = branches
+    .filter(
+      (branch) =>
+        !branch.current.soldByCut && !isClosedBy(branch, figures.now.day) && !needsALook(branch, windows),
+    )
+    .map(({ label }) => label);
+  return names.length > 0 ? answersText(figures.format).notSold(figures.wording.names(names)) : '';
+}
+
+/** Answers an understood question from the same pages that Home opens. */
+export async function answerTo(figures: Figures, query: Query, choice: PeriodChoice): Promise<Answer> {
+  const { topic, focus, period } = query;
+  if (topic === 'inbox') return inboxAnswer(figures, focus);
+  if (topic === 'reviews') return reviewsAnswer(figures, choice, period);
+  const page = await tilePage(figures, topic === 'custom' ? (focus ?? '') : topic, choice);
+  if (focus && (topic === 'takings' || topic === 'brands')) return ranked(figures, page, query);
+
+  const top = heading(
+    figures,
+    page.title,
+    page.detail.windowLabel,
+    topic === 'month_by_month' ? undefined : period,
+  );
+  const [first, ...rest] = tileLines(figures, page, query);
+  const lines = [`${top}: ${first ?? page.headline}`, ...rest];
+  if (topic === 'needs_look') lines.push(await unsoldLine(figures));
+  if (focus !== 'attention') return { lines, cards: [page] };
+  const inbox = await inboxAnswer(figures);
+  return { lines: [...lines, ...inbox.lines], cards: [page, ...inbox.cards] };
+}
