@@ -101,6 +101,9 @@ test('a custom card sums the chosen items', async () => {
   await field('Title').fill('Hot drinks');
   await submit('Save');
   expect((await company.dashboard()).tiles.at(-1)).toMatchObject({ title: 'Hot drinks', value: 15 });
+  await press('Edit');
+  await submit('Save', { 'Arabic title': 'مشروبات ساخنة' });
+  expect((await stored('/custom-cards')).cards).toMatchObject([{ names: ['Karak chai'] }]);
   await press('Delete', row('Hot drinks'));
   await submit('Delete');
   expect((await stored('/custom-cards')).cards).toEqual([]);

@@ -19,6 +19,9 @@ export function refusalOf<Body extends Refusal = Refusal>(error: unknown): Body 
 
 export function messageOf(error: Error): string {
   if (!isAxiosError(error)) return error.message;
+  // By the time this can be read, sign-in has been and gone.
+  if (refusalOf(error)?.error === 'signed_out')
+    return 'That did not go through, as your session had ended. Try again.';
   const fallback = error.response
     ? `The server answered with an error (${error.response.status}). Try again.`
     : 'The server cannot be reached. Check the connection and try again.';

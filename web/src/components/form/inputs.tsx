@@ -1,8 +1,8 @@
 import { COMPANY_LIMITS, MIN_PASSWORD_LENGTH } from '@owner-dashboard/shared';
 import { Checkbox, FormControlLabel, Stack, TextField, type TextFieldProps } from '@mui/material';
 import type { InputHTMLAttributes, ReactElement, ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
-import { format, parseAmount } from '../../services/format';
+import { useController, useWatch, type FieldValues } from 'react-hook-form';
+import { dateText, format, parseAmount } from '../../services/format';
 
 interface InputProps extends Pick<
   TextFieldProps,
@@ -15,6 +15,7 @@ interface InputProps extends Pick<
   maxLength?: number;
   /** True, or what is wrong with text that is not empty. */
   check?(text: string, values: FieldValues): true | string;
+  onChange?(): void;
   html?: InputHTMLAttributes<HTMLInputElement>;
 }
 
@@ -25,6 +26,7 @@ export function TextInput({
   optional,
   maxLength = Infinity,
   check,
+  onChange,
   html,
   ...props
 }: InputProps): ReactElement {
@@ -33,7 +35,7 @@ export function TextInput({
     if (text.length > maxLength) return `Use at most ${format.number(maxLength)} characters.`;
     return check?.(text, values) ?? true;
   };
-  const { field, fieldState } = useController({ name, rules: { validate } });
+  const { field, fieldState } = useController({ name, rules: { validate, onChange } });
   const { ref, ...control } = field;
   return (
     <TextField
@@ -85,7 +87,17 @@ const DATES = { min: '2000-01-01', max: '2099-12-31' };
 export function DateInput({ check, ...props }: InputProps): ReactElement {
   const inRange = (date: string, values: FieldValues): true | string =>
     date < DATES.min || date > DATES.max ? 'Check the year.' : (check?.(date, values) ?? true);
-  return <TextInput {...props} type="date" check={inRange} html={DATES} />;
+  // The browser chooses whether the day or the month comes first, so the date is also spelled out.
+  const chosen = useWatch<Record<string, string>, string>({ name: props.name });
+  return (
+    <TextInput
+      {...props}
+      hint={chosen.length === DATES.max.length ? dateText(chosen) : undefined}
+      type="date"
+      check={inRange}
+      html={DATES}
+    />
+  );
 }
 
 export function CheckInput({ name, label }: { name: string; label: string }): ReactElement {

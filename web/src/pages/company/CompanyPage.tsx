@@ -95,10 +95,11 @@ function Settings({ name, logo, timeZone, hasSales }: OfficeCompany): ReactEleme
               Choose a picture
             </FileButton>
           </Setting>
-          <Setting label="Time zone" value={timeZone}>
-            <DialogButton dialog={rezone} disabled={hasSales}>
-              {hasSales ? 'Fixed, now that there are sales' : 'Change time zone'}
-            </DialogButton>
+          <Setting
+            label="Time zone"
+            value={hasSales ? `${timeZone} (fixed, now that there are sales)` : timeZone}
+          >
+            {!hasSales && <DialogButton dialog={rezone}>Change time zone</DialogButton>}
           </Setting>
           <Setting label="Password" value="For signing in to Head Office">
             <DialogButton dialog={<PasswordDialog />}>Change password</DialogButton>

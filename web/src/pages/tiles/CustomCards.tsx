@@ -7,7 +7,7 @@ import {
   type CustomCardList,
 } from '@owner-dashboard/shared';
 import { Autocomplete, TextField } from '@mui/material';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { DataTable } from '../../components/DataTable';
@@ -28,14 +28,9 @@ const SOURCES: Record<CardSource, string> = {
   deliveryApp: 'Delivery apps',
 };
 
-function NamesInput(): ReactElement {
-  const { watch, setValue, subscribe } = useFormContext<CustomCardInput>();
+function SourceInputs(): ReactElement {
+  const { watch, setValue } = useFormContext<CustomCardInput>();
   const source = watch('source');
-  // An item's name means nothing as a payment method.
-  useEffect(
-    () => subscribe({ name: 'source', formState: { values: true }, callback: () => setValue('names', []) }),
-    [subscribe, setValue],
-  );
   const [search, setSearch] = useState('');
   const query = useResource<CardNames>('/custom-cards/names', { params: { source, search } });
   const { field, fieldState } = useController<CustomCardInput, 'names'>({
@@ -45,6 +40,12 @@ function NamesInput(): ReactElement {
   const hint = query.data?.more ? 'Type to find more.' : 'From the names that your sales have carried.';
   return (
     <>
+      <SelectInput
+        name="source"
+        label="Adds up the takings of"
+        choices={Object.entries(SOURCES)}
+        onChange={() => setValue('names', [])}
+      />
       <Autocomplete
         multiple
         options={query.data?.names ?? []}
@@ -83,8 +84,7 @@ function CardDialog({ card }: { card?: CustomCard }): ReactElement {
     <FormDialog title={card ? 'Edit this card' : 'New custom card'} initial={initial} send={send}>
       <TextInput name="title" label="Title" maxLength={CARD_LIMITS.titleLength} autoFocus />
       <TextInput name="titleAr" label="Arabic title" maxLength={CARD_LIMITS.titleLength} optional />
-      <SelectInput name="source" label="Adds up the takings of" choices={Object.entries(SOURCES)} />
-      <NamesInput />
+      <SourceInputs />
     </FormDialog>
   );
 }
