@@ -24,6 +24,7 @@ const KINDS = ['day_close', 'money_note', 'alarm', 'stock', 'people'] as const;
 /** Tried in order. */
 export const TOPIC_RULES: readonly TopicRule[] = [
   { topic: 'custom', needs: [['customCard']], allows: [...SALES, 'share'] },
+  { topic: 'takings', focus: 'each', needs: [['branch'], ['howMuch']], allows: SALES },
   { topic: 'takings', needs: [[...SALES, 'trend']] },
   {
     topic: 'takings',
@@ -43,7 +44,7 @@ export const TOPIC_RULES: readonly TopicRule[] = [
     ],
     allows: ['howMany'],
   },
-  { topic: 'branches_selling', needs: [['open']] },
+  { topic: 'branches_selling', needs: [['open']], allows: ['each', 'branch', 'sell'] },
   { topic: 'branches_selling', needs: [['howMany'], ['branch']], allows: ['sales'] },
   {
     topic: 'takings',
@@ -93,7 +94,7 @@ export const TOPIC_RULES: readonly TopicRule[] = [
     allows: ['staff', 'cost', 'pay', 'share', 'sales', 'each', 'branch'],
   },
   { topic: 'payroll', needs: [['staff'], ['cost', 'pay']], allows: ['share', 'sales', 'each', 'branch'] },
-  { topic: 'month_kept', needs: [['profit', 'keep']], allows: ['money', 'share'] },
+  { topic: 'month_kept', needs: [['profit', 'keep']], allows: ['money', 'share', 'sales'] },
   { topic: 'complaints', needs: [['complaints']], allows: LISTED },
   { topic: 'reviews', needs: [['reviews']], allows: [...LISTED, 'complaints'] },
   { topic: 'needs_look', needs: [['silent']], allows: ['branch', 'who', 'howMany', 'sell'] },
