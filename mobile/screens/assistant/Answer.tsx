@@ -1,7 +1,6 @@
 import type { AssistantTurn } from '@owner-dashboard/shared';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { keepAmountsWhole } from '../../components/figures/amounts';
 import { AnswerCard } from '../../components/figures/AnswerCard';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
@@ -10,7 +9,7 @@ import { useLocale, useText } from '../../context/LocaleContext';
 import { assistantText } from '../../i18n/assistant';
 import { space, TOUCH_TARGET } from '../../theme';
 import { useConversation } from './ConversationContext';
-import { spokenText } from './spokenText';
+import { shownText, spokenText } from './answerText';
 import type { ReadAloud } from './useReadAloud';
 
 export function Answer({ turn, readAloud }: { turn: AssistantTurn; readAloud: ReadAloud }): ReactElement {
@@ -30,7 +29,7 @@ export function Answer({ turn, readAloud }: { turn: AssistantTurn; readAloud: Re
   return (
     <View testID="answer" style={styles.answer}>
       <Text selectable style={{ writingDirection: answeredIn === 'ar' ? 'rtl' : 'ltr' }}>
-        {keepAmountsWhole(turn.text)}
+        {shownText(turn)}
       </Text>
       {turn.cards.map((card, index) => (
         <AnswerCard key={index} tile={card} />
