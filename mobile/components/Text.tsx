@@ -24,6 +24,8 @@ export function Text({
     color: palette[ink],
     textAlign: align === 'center' ? 'center' : edge,
     writingDirection: direction,
+    // Without this a browser lets one long word push a row wider than the screen.
+    minWidth: 0,
   };
   return <NativeText maxFontSizeMultiplier={2} {...rest} style={[textStyles[variant], look, style]} />;
 }

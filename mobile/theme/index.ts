@@ -57,6 +57,7 @@ export const textStyles = {
   heading: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 24 },
   strong: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 21 },
   body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 21 },
+  verdict: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 20 },
   label: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
 } as const satisfies Record<string, TextStyle>;

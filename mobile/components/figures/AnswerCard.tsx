@@ -16,9 +16,9 @@ const ROWS_SHOWN = 5;
 export const AnswerCard = memo(function AnswerCard({ tile }: { tile: Tile }) {
   return (
     <Card testID="answer-card" style={styles.card}>
-      <TileHeading tile={tile} />
+      <TileHeading type={tile.type} title={tile.title} />
       <TileSummary tile={tile} />
-      {listsOf(tile.detail).map(({ title, rows }, index) => (
+      {listsOf(tile).map(({ title, rows }, index) => (
         <View key={index}>
           {!!title && (
             <Text variant="caption" ink="secondary">

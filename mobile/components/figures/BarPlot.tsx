@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 import { palette } from '../../theme';
 import { PLOT_HEIGHT, valueRange, type PlotProps } from './chartModel';
@@ -25,7 +26,7 @@ export function BarPlot({ pairs, axis, width, touched }: PlotProps): ReactElemen
   };
 
   return (
-    <Svg width={width} height={PLOT_HEIGHT}>
+    <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
       {pairs.map((pair) => (
         <G key={pair.x} opacity={touched && touched !== pair ? 0.4 : 1}>
           {bar(pair.before?.value, pair.x * step - barWidth - 1, palette.earlierBar)}

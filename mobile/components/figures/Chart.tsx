@@ -14,6 +14,7 @@ import { useWidth } from './useWidth';
 const ON_SOLID: ChartInks = { line: 'onSolid', grid: 'onSolidFaint', label: 'onSolid' };
 const ON_CARD: ChartInks = { line: 'green', grid: 'divider', label: 'secondary' };
 const TICK_WIDTH = 72;
+const EDGE_SHARE = 0.05;
 /** A finger hides what it touches, so a reading stays a while after it lifts. */
 const READING_MS = 4000;
 /** A browser takes direction from an attribute, and a phone from a style. */
@@ -60,10 +61,11 @@ function Reading({ pair, kind }: { pair: PointPair; kind: ChartProps['kind'] }):
 function Ticks({ axis, width, inks }: { axis: Axis; width: number; inks: ChartInks }): ReactElement[] {
   return axis.ticks.map(({ x, label }) => {
     const share = x / axis.length;
-    const edge = share === 0 ? 0 : share === 1 ? 1 : 0.5;
+    const edge = share < EDGE_SHARE ? 0 : share > 1 - EDGE_SHARE ? 1 : 0.5;
+    const place = edge === 0.5 ? share : edge;
     const alignItems = edge === 0 ? 'flex-start' : edge === 1 ? 'flex-end' : 'center';
     return (
-      <View key={x} style={[styles.tick, { left: share * width - edge * TICK_WIDTH, alignItems }]}>
+      <View key={x} style={[styles.tick, { left: place * width - edge * TICK_WIDTH, alignItems }]}>
         <Text variant="caption" ink={inks.label} allowFontScaling={false}>
           {label}
         </Text>

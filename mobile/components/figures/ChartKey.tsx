@@ -16,7 +16,7 @@ export function ChartKey({
   ink: Ink;
 }): ReactElement {
   return (
-    <Svg {...SIZE} style={{ flexShrink: 0 }}>
+    <Svg aria-hidden {...SIZE} style={{ flexShrink: 0 }}>
       {kind === 'bars' ? (
         <Rect x={3} width={10} height={10} rx={3} fill={earlier ? palette.earlierBar : palette.brand} />
       ) : (

@@ -5,6 +5,7 @@ import { useLocale, useText } from '../../context/LocaleContext';
 import { figuresText } from '../../i18n/figures';
 import { space } from '../../theme';
 import { Text } from '../Text';
+import { keepCutWhole } from './amounts';
 import { Change } from './Change';
 import { Pair } from './Pair';
 
@@ -12,7 +13,7 @@ import { Pair } from './Pair';
 export function Verdict({ comparison, label }: { comparison: Comparison; label: string }): ReactElement {
   return (
     <View style={styles.lines}>
-      <Change percent={comparison.changePercent} label={label} />
+      <Change variant="verdict" percent={comparison.changePercent} label={label} />
       {!!comparison.reasonText && <Text ink="secondary">{comparison.reasonText}</Text>}
     </View>
   );
@@ -32,7 +33,9 @@ export function BothSides({
   return (
     <View style={styles.lines}>
       <Pair value={format.money(takings)}>
-        <Text style={styles.label}>{current.label}</Text>
+        <Text variant="caption" style={styles.label}>
+          {keepCutWhole(current.label)}
+        </Text>
       </Pair>
       {earlier && (
         <Pair
@@ -40,8 +43,8 @@ export function BothSides({
           variant={compared ? 'strong' : 'body'}
           ink="secondary"
         >
-          <Text ink="secondary" style={styles.label}>
-            {earlier.label}
+          <Text variant="caption" ink="secondary" style={styles.label}>
+            {keepCutWhole(earlier.label)}
           </Text>
         </Pair>
       )}
@@ -49,4 +52,4 @@ export function BothSides({
   );
 }
 
-const styles = StyleSheet.create({ lines: { gap: space.xs }, label: { flexShrink: 1 } });
+const styles = StyleSheet.create({ lines: { gap: space.xs }, label: { flexShrink: 1, marginTop: 2 } });

@@ -14,14 +14,8 @@ const NARROWEST_ROW = 280;
 /** A tile takes the whole row rather than set its amount smaller than this. */
 const LEAST_AMOUNT_SIZE = 13;
 
-/** A tile of the grid. Its parent is a wrapping row. */
-export const TileCard = memo(function TileCard({
-  tile,
-  onOpen,
-}: {
-  tile: Tile;
-  onOpen: (tile: Tile) => void;
-}) {
+/** A tile of the grid. Its parent is a wrapping row. It takes the tile's fields, so that an unchanged one is not drawn again. */
+export const TileCard = memo(function TileCard({ onOpen, ...tile }: Tile & { onOpen: (tile: Tile) => void }) {
   const scale = useTextScale();
   const { headline, caption, alert, changePercent = null } = tile;
   const ink = alert ? 'onSolid' : tile.value === null ? 'secondary' : 'text';
@@ -35,7 +29,7 @@ export const TileCard = memo(function TileCard({
       onPress={() => onOpen(tile)}
       style={[styles.tile, { minWidth }, alert && styles.alert]}
     >
-      <TileHeading tile={tile} onSolid={alert} />
+      <TileHeading type={tile.type} title={tile.title} onSolid={alert} />
       <View>
         {changeLeads ? (
           <Change variant="figure" percent={changePercent} label={headline} />
@@ -57,6 +51,6 @@ export const TileCard = memo(function TileCard({
 });
 
 const styles = StyleSheet.create({
-  tile: { ...cardSurface, flexGrow: 1, flexBasis: '45%', padding: space.gap, gap: space.sm },
+  tile: { ...cardSurface, flexGrow: 1, flexBasis: '45%', padding: space.gap, gap: space.xs },
   alert: { backgroundColor: palette.brandStrong },
 });

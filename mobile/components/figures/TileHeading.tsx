@@ -1,5 +1,5 @@
 import type { Tile, TileType } from '@owner-dashboard/shared';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, type Accent } from '../../theme';
 import { TintedIcon, type IconName } from '../Icon';
@@ -34,19 +34,24 @@ const BADGES: Partial<Record<string, Badge>> = {
 
 const UNKNOWN_BADGE: Badge = ['apps-outline', 'blue'];
 
-export function TileHeading({ tile, onSolid }: { tile: Tile; onSolid?: boolean }): ReactElement {
-  const [icon, accent] = BADGES[tile.type] ?? UNKNOWN_BADGE;
+export const TileHeading = memo(function TileHeading({
+  type,
+  title,
+  onSolid,
+}: Pick<Tile, 'type' | 'title'> & { onSolid?: boolean }) {
+  const [icon, accent] = BADGES[type] ?? UNKNOWN_BADGE;
   return (
     <View style={styles.heading}>
       <TintedIcon name={icon} accent={onSolid ? 'onSolid' : accent} />
       <Text variant="label" ink={onSolid ? 'onSolid' : 'secondary'} style={styles.title}>
-        {tile.title}
+        {title}
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  // Room for two lines, so that neighbours' figures line up.
+  heading: { minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1 },
 });

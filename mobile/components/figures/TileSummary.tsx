@@ -41,11 +41,12 @@ export function TileSummary({ tile, dated = false }: { tile: Tile; dated?: boole
       )}
       {comparison && takings && (windows || !leadsWithTakings) && (
         <View style={styles.comparison}>
+          {windows && !leadsWithTakings && <Text variant="strong">{text.allTakings}</Text>}
           {windows ? (
             <BothSides comparison={comparison} windows={windows} />
           ) : (
             <Pair value={takings}>
-              <Text ink="secondary">{text.takings}</Text>
+              <Text ink="secondary">{text.allTakings}</Text>
             </Pair>
           )}
           {!leadsWithTakings && verdict}

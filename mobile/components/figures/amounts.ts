@@ -23,3 +23,8 @@ export function isAmount(text: string): boolean {
 export function keepAmountsWhole(text: string): string {
   return text.replace(AMOUNT, (amount) => amount.replace(' ', '\u00A0'));
 }
+
+/** Makes a long window's label wrap before "to 14:02", not inside it. */
+export function keepCutWhole(label: string): string {
+  return label.replace(/ (?=\S+:\S+$)/, '\u00A0');
+}

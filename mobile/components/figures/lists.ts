@@ -1,8 +1,10 @@
-import type { DetailRow, TileDetail } from '@owner-dashboard/shared';
+import type { DetailRow, Tile } from '@owner-dashboard/shared';
 
-/** A detail's lists in the order shown, without the empty ones. */
-export function listsOf(detail: TileDetail | null): { title?: string; rows: DetailRow[] }[] {
+/** A tile's lists in the order shown, without the empty ones. */
+export function listsOf({ type, detail }: Tile): { title?: string; rows: DetailRow[] }[] {
   if (!detail) return [];
-  const lists = [{ title: detail.rowsTitle, rows: detail.rows ?? [] }, ...(detail.sections ?? [])];
+  const { rowsTitle: title, rows = [], sections = [] } = detail;
+  // What moved the takings would be lost below a long list of branches.
+  const lists = type === 'takings' ? [...sections, { title, rows }] : [{ title, rows }, ...sections];
   return lists.filter(({ rows }) => rows.length > 0);
 }

@@ -1,6 +1,7 @@
 import type { Dashboard } from '@owner-dashboard/shared';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { keepCutWhole } from '../../components/figures/amounts';
 import { Change } from '../../components/figures/Change';
 import { Chart } from '../../components/figures/Chart';
 import { ChartKey } from '../../components/figures/ChartKey';
@@ -77,6 +78,7 @@ export const Hero = memo(function Hero({ dashboard, title, status, live, dated, 
         )}
         <View style={styles.verdict}>
           <Change
+            variant="verdict"
             percent={dashboard.changePercent}
             label={dated ? dashboard.changeLabel : dashboard.compareLabel}
           />
@@ -99,7 +101,7 @@ export const Hero = memo(function Hero({ dashboard, title, status, live, dated, 
           <Pair value={format.money(compareTakings)} variant="caption" ink="onSolid">
             <ChartKey kind="line" earlier ink="onSolid" />
             <Text variant="caption" ink="onSolid" style={styles.shrinks}>
-              {windows.earlier.label}
+              {keepCutWhole(windows.earlier.label)}
             </Text>
           </Pair>
         </Tappable>

@@ -87,7 +87,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             {dashboard.tiles.length > 0 && dated && <Text variant="strong">{text.cardsAsOf(updated)}</Text>}
             <View style={styles.grid}>
               {dashboard.tiles.map((tile) => (
-                <TileCard key={tile.id} tile={tile} onOpen={openTile} />
+                <TileCard key={tile.id} {...tile} onOpen={openTile} />
               ))}
             </View>
           </>

@@ -41,7 +41,7 @@ function PageFigures({ page, dated }: { page: TilePage; dated: boolean }): React
         </Card>
       )}
       <Notes notes={detail.notes} />
-      {listsOf(detail).map(({ title, rows }, index) => (
+      {listsOf(page).map(({ title, rows }, index) => (
         <Fragment key={index}>
           {!!title && (
             <Text role="heading" variant="heading" style={styles.listTitle}>
@@ -67,7 +67,8 @@ export function TileDetailScreen({ route }: ScreenProps<'TileDetail'>): ReactEle
   const resource = useLiveResource<TilePage>(path, { scope, period }, { cache: true });
   const { data: page } = resource;
   const { dated, updated, showBanner } = useFreshness(resource);
-  const title = dated && tile.id === 'takings' ? takings : (page ?? tile).title;
+  const takingsTitle = dated ? takings : text.takings[period];
+  const title = tile.id === 'takings' ? takingsTitle : (page ?? tile).title;
 
   return (
     <Page title={title} subtitle={scopeName ?? text.allBranches}>
