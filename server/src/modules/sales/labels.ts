@@ -11,6 +11,10 @@ export interface Label {
   name: string;
 }
 
+async function addLabel(db: Db, label: { dimension: number; folded: string; name: string }): Promise<number> {
+  return (await db.insertInto('labels').values(label).returning('id').executeTakeFirstOrThrow()).id;
+}
+
 /** The id for each spelling of a name. A name is added on first sight and keeps its first spelling. */
 export async function labelIds(
   db: Db,
@@ -33,8 +37,7 @@ export async function labelIds(
       .execute();
     const known = new Map(rows.map(({ folded, id }) => [folded, id]));
     for (const { name, folded } of wanted) {
-      const adding = db.insertInto('labels').values({ dimension, folded, name: name.trim() }).returning('id');
-      const id = known.get(folded) ?? (await adding.executeTakeFirstOrThrow()).id;
+      const id = known.get(folded) ?? (await addLabel(db, { dimension, folded, name: name.trim() }));
       known.set(folded, id);
       ids.set(name, id);
     }

@@ -1,45 +1,45 @@
-import { sql } from 'kysely';
-import { inBatches } from '@/database/batches';
+import { bulkInsert } from '@/database/bulk-insert';
 import type { Db } from '@/database/database';
 import { monthOf } from '@/time/calendar';
 import { monthPeriod, partsOf, WHOLE_COMPANY } from './parts';
 import type { RollupRow, SaleRow } from './sales.tables';
 
-/** Changes to rollup rows, summed so that each row is written once. */
+const addToRollups = bulkInsert(
+  'rollups',
+  ['period', 'branch_id', 'dimension', 'key', 'amount', 'quantity', 'records'],
+  `on conflict (period, branch_id, dimension, key) do update set
+    amount = rollups.amount + excluded.amount,
+    quantity = rollups.quantity + excluded.quantity,
+    records = rollups.records + excluded.records`,
+);
+
+/** Changes to the rollups of one period of one branch, summed so that each row is written once. */
 class Deltas {
-  private readonly groups = new Map<string, Map<number, RollupRow>>();
+  readonly rows = new Map<number, RollupRow>();
 
-  /** The adder for one period of one branch. */
-  into(
-    period: number,
-    branchId: number,
-  ): (dimension: number, key: number, amount: number, quantity: number, records: number) => void {
-    const name = `${period} ${branchId}`;
-    const rows = this.groups.get(name) ?? new Map<number, RollupRow>();
-    this.groups.set(name, rows);
-    return (dimension, key, amount, quantity, records) => {
-      const row = rows.get(key * 16 + dimension);
-      if (!row) {
-        rows.set(key * 16 + dimension, {
-          period,
-          branch_id: branchId,
-          dimension,
-          key,
-          amount,
-          quantity,
-          records,
-        });
-        return;
-      }
-      row.amount += amount;
-      row.quantity += quantity;
-      row.records += records;
-    };
-  }
+  constructor(
+    readonly period: number,
+    readonly branchId: number,
+  ) {}
 
-  rows(): RollupRow[] {
-    const rows = [...this.groups.values()].flatMap((group) => [...group.values()]);
-    return rows.filter(({ amount, quantity, records }) => amount !== 0 || quantity !== 0 || records !== 0);
+  add(dimension: number, key: number, amount: number, quantity: number, records: number): void {
+    const place = key * 16 + dimension;
+    const row = this.rows.get(place);
+    if (!row) {
+      this.rows.set(place, {
+        period: this.period,
+        branch_id: this.branchId,
+        dimension,
+        key,
+        amount,
+        quantity,
+        records,
+      });
+      return;
+    }
+    row.amount += amount;
+    row.quantity += quantity;
+    row.records += records;
   }
 }
 
@@ -49,31 +49,37 @@ export async function updateRollups(
   removed: readonly SaleRow[],
   added: readonly SaleRow[],
 ): Promise<void> {
-  const deltas = new Deltas();
+  const groups = new Map<string, Deltas>();
+  const deltasFor = (period: number, branchId: number): Deltas => {
+    const name = `${period} ${branchId}`;
+    const deltas = groups.get(name) ?? new Deltas(period, branchId);
+    groups.set(name, deltas);
+    return deltas;
+  };
   const count = (sale: SaleRow, sign: number): void => {
-    const parts = partsOf(sale);
-    for (const period of [sale.day, monthPeriod(monthOf(sale.day))]) {
-      for (const branchId of [sale.branch_id, WHOLE_COMPANY]) {
-        const add = deltas.into(period, branchId);
-        for (const [dimension, key, amount, quantity] of parts)
-          add(dimension, key, sign * amount, sign * quantity, sign);
-      }
-    }
+    const deltas = deltasFor(sale.day, sale.branch_id);
+    for (const [dimension, key, amount, quantity] of partsOf(sale))
+      deltas.add(dimension, key, sign * amount, sign * quantity, sign);
   };
   for (const sale of removed) count(sale, -1);
   for (const sale of added) count(sale, 1);
 
-  for (const batch of inBatches(deltas.rows())) {
-    await db
-      .insertInto('rollups')
-      .values(batch)
-      .onConflict((conflict) =>
-        conflict.columns(['period', 'branch_id', 'dimension', 'key']).doUpdateSet({
-          amount: sql`rollups.amount + excluded.amount`,
-          quantity: sql`rollups.quantity + excluded.quantity`,
-          records: sql`rollups.records + excluded.records`,
-        }),
-      )
-      .execute();
+  for (const { period: day, branchId, rows } of [...groups.values()]) {
+    const month = monthPeriod(monthOf(day));
+    for (const wider of [
+      deltasFor(day, WHOLE_COMPANY),
+      deltasFor(month, branchId),
+      deltasFor(month, WHOLE_COMPANY),
+    ]) {
+      for (const row of rows.values())
+        wider.add(row.dimension, row.key, row.amount, row.quantity, row.records);
+    }
   }
+
+  const changed: RollupRow[] = [];
+  for (const { rows } of groups.values()) {
+    for (const row of rows.values())
+      if (row.amount !== 0 || row.quantity !== 0 || row.records !== 0) changed.push(row);
+  }
+  await addToRollups(db, changed);
 }

@@ -1,11 +1,25 @@
 import { sql } from 'kysely';
 import { inBatches } from '@/database/batches';
+import { bulkInsert } from '@/database/bulk-insert';
 import type { Db } from '@/database/database';
 import { LAST_MINUTE } from '@/time/calendar';
 import type { Moment } from '@/time/wall-clock';
 import { updateRollups } from './rollups';
 import type { SaleRow } from './sales.tables';
 import { lastTradingDay, updateTradingDays } from './trading-days';
+
+const insertSales = bulkInsert('sales', [
+  'key',
+  'branch_id',
+  'at',
+  'day',
+  'minute',
+  'total',
+  'voided',
+  'parts',
+  'received_at',
+  'import_id',
+]);
 
 /** One stored sale before and after a write. Null is "not stored". */
 export interface SaleChange {
@@ -39,7 +53,7 @@ export async function applySaleChanges(db: Db, changes: readonly SaleChange[]): 
       )
       .execute();
   }
-  for (const batch of inBatches(added)) await db.insertInto('sales').values(batch).execute();
+  await insertSales(db, added);
   await updateRollups(db, removed, added);
   await updateTradingDays(db, [...removed, ...added]);
 }
