@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
 import { openDatabase } from '@/database/database';
-import { DIMENSION, monthPeriod, WHOLE_COMPANY } from '@/modules/sales/parts';
+import { DIMENSION, monthPeriod, WHOLE_COMPANY, yearPeriod } from '@/modules/sales/parts';
 import { monthOf } from '@/time/calendar';
 import { OFFICE_LOGIN, ok, OWNER } from '@test/client';
 import { newStorage } from '@test/database';
@@ -30,7 +30,7 @@ async function audit(storage) {
   const add = (sums, name, amount) => Object.assign(sums, { [name]: (sums[name] ?? 0) + amount });
   const raw = {};
   for (const { day, branch_id, total } of sales) {
-    for (const period of [day, monthPeriod(monthOf(day))]) {
+    for (const period of [day, monthPeriod(monthOf(day)), yearPeriod(monthOf(day))]) {
       for (const branch of [branch_id, WHOLE_COMPANY]) add(raw, `${period} ${branch}`, total);
     }
   }

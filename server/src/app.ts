@@ -66,7 +66,7 @@ export function createApp(context: AppContext, activity: Activity, options: AppO
   );
   app.use('/office', singlePageApp(join(options.pagesDir, 'office')));
   app.use('/phone', options.preview ? singlePageApp(join(options.pagesDir, 'phone')) : noSuchRoute);
-  app.get('/', (_request, response) => response.redirect('/office/'));
+  app.get('/', (_request, response) => response.redirect('office/'));
   app.get('/favicon.ico', (_request, response) => response.sendStatus(204));
 
   app.use(neverCached);

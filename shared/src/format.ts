@@ -44,7 +44,14 @@ export function createFormat(locale: Locale): Format {
   const digits = (text: string): string => (locale.arabicDigits ? toArabicDigits(text) : text);
   const sign = (value: number): string => (value < 0 ? '−' : '');
   const calendar = (day: Day): Dayjs => dayjs.utc(day * DAY_MS).locale(locale.language);
-  const date = (day: Day, pattern = 'D MMMM'): string => digits(calendar(day).format(pattern));
+  // A chart's labels are the same few dozen dates on every poll, and dayjs is slow to write them.
+  const written = new Map<string, string>();
+  const date = (day: Day, pattern = 'D MMMM'): string => {
+    const key = `${day} ${pattern}`;
+    const text = written.get(key) ?? digits(calendar(day).format(pattern));
+    written.set(key, text);
+    return text;
+  };
   const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
   return {
@@ -60,8 +67,8 @@ export function createFormat(locale: Locale): Format {
     dateRange(from, to, withYear = false) {
       const last = date(to, withYear ? 'D MMMM YYYY' : 'D MMMM');
       if (from === to) return last;
-      if (calendar(from).isSame(calendar(to), 'month')) return `${date(from, 'D')}–${last}`;
-      const spansYears = withYear && calendar(from).year() !== calendar(to).year();
+      if (date(from, 'YYYY-MM') === date(to, 'YYYY-MM')) return `${date(from, 'D')}–${last}`;
+      const spansYears = withYear && date(from, 'YYYY') !== date(to, 'YYYY');
       return `${date(from, spansYears ? 'D MMMM YYYY' : 'D MMMM')} – ${last}`;
     },
     list(names) {

@@ -27,7 +27,7 @@ export default [
     amount integer not null,
     quantity integer not null,
     records integer not null,
-    primary key (period, branch_id, dimension, key)
+    primary key (period, dimension, branch_id, key)
   ) strict, without rowid`,
   `create table trading_days (
     block integer not null,

@@ -1,8 +1,8 @@
-import type { Dirhams } from '@owner-dashboard/shared';
+import type { Day, Dirhams } from '@owner-dashboard/shared';
 import type { Db } from '@/database/database';
 import { endOf, type Window } from '@/modules/comparison/windows';
 import { DIMENSION, partsOf, QUANTITY_SCALE, type Dimension } from '@/modules/sales/parts';
-import { firstDayOf, LAST_MINUTE, lastDayOf, monthOf, rangeOf } from '@/time/calendar';
+import { LAST_MINUTE } from '@/time/calendar';
 import { listSalesAfter, sumParts, type LateSale, type PartSum } from './figures.repository';
 import { Memo } from './memo';
 import { periodsOf } from './periods';
@@ -19,13 +19,6 @@ export interface Slice {
   records: number;
 }
 
-/** A month so far is that month less its later days, which are nearly always empty and so cost nothing. */
-function periodsFor({ from, to }: Window): { plus: number[]; minus: number[] } {
-  const month = monthOf(to);
-  if (from > firstDayOf(month) || from === to) return { plus: periodsOf(from, to), minus: [] };
-  return { plus: periodsOf(from, lastDayOf(month)), minus: rangeOf(to + 1, lastDayOf(month)) };
-}
-
 /** A scope's sales split by a dimension. Sales that lack the field are in no slice; no slices means none has it. */
 export class Breakdowns {
   private readonly slices = new Memo<Promise<Slice[]>>();
@@ -34,6 +27,7 @@ export class Breakdowns {
   constructor(
     private readonly db: Db,
     private readonly selection: Selection,
+    private readonly today: Day,
   ) {}
 
   /** A slice for each key, largest amount first. */
@@ -51,7 +45,7 @@ export class Breakdowns {
     const rows = await sumParts(
       this.db,
       dimension,
-      periodsFor(window),
+      periodsOf(window.from, window.to, this.today),
       onlyKey === undefined ? rollupIds : branchIds,
       onlyKey,
     );

@@ -1,30 +1,47 @@
 import type { Day, Dirhams } from '@owner-dashboard/shared';
 import { sql } from 'kysely';
+import { among } from '@/database/batches';
 import type { Db } from '@/database/database';
 import { TRADING_DAY_STARTS } from '@/modules/comparison/branch-facts';
 import { DIMENSION } from '@/modules/sales/parts';
 import type { RollupRow, SaleRow } from '@/modules/sales/sales.tables';
 import type { Moment } from '@/time/wall-clock';
+import type { Periods } from './periods';
 
 type Ids = readonly number[];
 
-/** `in (…)` that is false, not a syntax error, for no values. Lists beat ranges here: each is one seek. */
-const among = (values: Ids): ReturnType<typeof sql> =>
-  sql.raw(values.length > 0 ? `(${values.map(Number).join(',')})` : '(null)');
+/** Many branches are quicker to read in one sweep of a period's rows than with a seek for each. */
+const ofBranches = (branchIds: Ids): ReturnType<typeof sql> =>
+  sql`${sql.raw(branchIds.length > 4 ? 'branch_id + 0' : 'branch_id')} in ${among(branchIds)}`;
 
-/** Takings in these periods and branches, summed for each period or for each branch. */
-export async function sumTakings(
-  db: Db,
-  by: 'period' | 'branch_id',
-  periods: Ids,
-  branchIds: Ids,
-): Promise<Map<number, Dirhams>> {
+/** A column's sum over the periods to add, less its sum over the periods to take away. */
+const signedSum = (column: string, { minus }: Periods): ReturnType<typeof sql> =>
+  sql.raw(
+    minus.length > 0
+      ? `sum(case when period in (${minus.map(Number).join(',')}) then -${column} else ${column} end)`
+      : `sum(${column})`,
+  );
+
+const byId = (rows: readonly { id: number; amount: Dirhams }[]): Map<number, Dirhams> =>
+  new Map(rows.map(({ id, amount }) => [id, amount]));
+
+export async function sumByPeriod(db: Db, periods: Ids, branchIds: Ids): Promise<Map<number, Dirhams>> {
   if (periods.length === 0) return new Map();
   const { rows } = await sql<{ id: number; amount: Dirhams }>`
-    select ${sql.ref(by)} as id, sum(amount) as amount from rollups
-    where period in ${among(periods)} and branch_id in ${among(branchIds)} and dimension = ${DIMENSION.total}
-    group by 1`.execute(db);
-  return new Map(rows.map(({ id, amount }) => [id, amount]));
+    select period as id, sum(amount) as amount from rollups
+    where period in ${among(periods)} and dimension = ${DIMENSION.total} and branch_id in ${among(branchIds)}
+    group by period`.execute(db);
+  return byId(rows);
+}
+
+export async function sumByBranch(db: Db, periods: Periods, branchIds: Ids): Promise<Map<number, Dirhams>> {
+  if (periods.plus.length === 0) return new Map();
+  const { rows } = await sql<{ id: number; amount: Dirhams }>`
+    select branch_id as id, ${signedSum('amount', periods)} as amount from rollups
+    where period in ${among([...periods.plus, ...periods.minus])} and dimension = ${DIMENSION.total}
+      and ${ofBranches(branchIds)}
+    group by branch_id`.execute(db);
+  return byId(rows);
 }
 
 export interface DaySoFar {
@@ -56,11 +73,11 @@ export async function sumDayToCut(db: Db, { day, minute }: Moment, branchIds: Id
 }
 
 export async function sumHours(db: Db, day: Day, branchIds: Ids): Promise<Map<number, Dirhams>> {
-  const { rows } = await sql<{ key: number; amount: Dirhams }>`
-    select key, sum(amount) as amount from rollups
+  const { rows } = await sql<{ id: number; amount: Dirhams }>`
+    select key as id, sum(amount) as amount from rollups
     where period = ${day} and branch_id in ${among(branchIds)} and dimension = ${DIMENSION.hour}
     group by key`.execute(db);
-  return new Map(rows.map(({ key, amount }) => [key, amount]));
+  return byId(rows);
 }
 
 export type PartSum = Pick<RollupRow, 'amount' | 'quantity' | 'records'> & { id: number };
@@ -69,14 +86,13 @@ export type PartSum = Pick<RollupRow, 'amount' | 'quantity' | 'records'> & { id:
 export async function sumParts(
   db: Db,
   dimension: number,
-  periods: { plus: Ids; minus: Ids },
+  periods: Periods,
   branchIds: Ids,
   key?: number,
 ): Promise<PartSum[]> {
-  const signed = (column: string): ReturnType<typeof sql> =>
-    sql`sum(case when period in ${among(periods.minus)} then -${sql.ref(column)} else ${sql.ref(column)} end) as ${sql.ref(column)}`;
   const { rows } = await sql<PartSum>`
-    select ${sql.ref(key === undefined ? 'key' : 'branch_id')} as id, ${signed('amount')}, ${signed('quantity')}, ${signed('records')}
+    select ${sql.ref(key === undefined ? 'key' : 'branch_id')} as id, ${signedSum('amount', periods)} as amount,
+      ${signedSum('quantity', periods)} as quantity, ${signedSum('records', periods)} as records
     from rollups
     where period in ${among([...periods.plus, ...periods.minus])} and branch_id in ${among(branchIds)} and dimension = ${dimension}
       ${key === undefined ? sql`` : sql`and key = ${key}`}

@@ -66,8 +66,8 @@ export class Figures {
     this.now = cutAt(instant, company.timeZone);
     this.utcOffset = utcOffsetAt(instant, company.timeZone);
     this.wording = new Wording(format, this.now.day);
-    this.takings = new Takings(db, selection);
-    this.breakdowns = new Breakdowns(db, selection);
+    this.takings = new Takings(db, selection, this.now.day);
+    this.breakdowns = new Breakdowns(db, selection, this.now.day);
   }
 
   static async open(db: Db, { instant, scope, format }: FiguresRequest): Promise<Figures> {

@@ -1,10 +1,10 @@
-import type { Dirhams } from '@owner-dashboard/shared';
+import type { Day, Dirhams } from '@owner-dashboard/shared';
 import type { Db } from '@/database/database';
 import type { WindowFacts } from '@/modules/comparison/branch-facts';
 import { endOf, type Window } from '@/modules/comparison/windows';
 import { monthPeriod } from '@/modules/sales/parts';
 import { firstDayOf, monthOf, rangeOf } from '@/time/calendar';
-import { sumDayToCut, sumHours, sumTakings, type DaySoFar } from './figures.repository';
+import { sumByBranch, sumByPeriod, sumDayToCut, sumHours, type DaySoFar } from './figures.repository';
 import { Memo } from './memo';
 import { periodsOf } from './periods';
 import type { Selection } from './scope';
@@ -29,15 +29,11 @@ export class Takings {
   constructor(
     private readonly db: Db,
     private readonly selection: Selection,
+    private readonly today: Day,
   ) {}
 
   async total(window: Window): Promise<Dirhams> {
-    const wholeDays = await sumTakings(
-      this.db,
-      'period',
-      periodsOf(window.from, window.to - 1),
-      this.selection.rollupIds,
-    );
+    const wholeDays = await this.wholeDays(window, this.selection.rollupIds);
     return sumOf(wholeDays.values()) + (await this.lastDayTotal(window));
   }
 
@@ -45,12 +41,7 @@ export class Takings {
   byBranch(window: Window): Promise<Map<number, WindowFacts>> {
     return this.branchFacts.get(windowKey(window), async () => {
       const { branchIds } = this.selection;
-      const wholeDays = await sumTakings(
-        this.db,
-        'branch_id',
-        periodsOf(window.from, window.to - 1),
-        branchIds,
-      );
+      const wholeDays = await this.wholeDays(window, branchIds);
       const lastDay = new Map((await this.lastDay(window)).map((row) => [row.branch_id, row]));
       return new Map(
         branchIds.map((id) => {
@@ -77,7 +68,7 @@ export class Takings {
   byDay(window: Window): Promise<Bucket[]> {
     return this.days.get(windowKey(window), async () => {
       const days = rangeOf(window.from, window.to - 1);
-      const sums = await sumTakings(this.db, 'period', days, this.selection.rollupIds);
+      const sums = await sumByPeriod(this.db, days, this.selection.rollupIds);
       const whole = days.map((at) => ({ at, amount: sums.get(at) ?? 0 }));
       return [...whole, { at: window.to, amount: await this.lastDayTotal(window) }];
     });
@@ -87,12 +78,17 @@ export class Takings {
   async byMonth(window: Window): Promise<Bucket[]> {
     const lastMonth = monthOf(window.to);
     const months = rangeOf(monthOf(window.from), lastMonth - 1);
-    const sums = await sumTakings(this.db, 'period', months.map(monthPeriod), this.selection.rollupIds);
+    const sums = await sumByPeriod(this.db, months.map(monthPeriod), this.selection.rollupIds);
     const whole = months.map((at) => ({ at, amount: sums.get(monthPeriod(at)) ?? 0 }));
     return [
       ...whole,
       { at: lastMonth, amount: await this.total({ ...window, from: firstDayOf(lastMonth) }) },
     ];
+  }
+
+  /** Every day before the window's last. */
+  private wholeDays({ from, to }: Window, branchIds: readonly number[]): Promise<Map<number, Dirhams>> {
+    return sumByBranch(this.db, periodsOf(from, to - 1, this.today), branchIds);
   }
 
   private lastDay(window: Window): Promise<DaySoFar[]> {

@@ -1,11 +1,10 @@
 import type { Dirhams } from '@owner-dashboard/shared';
-import { TRADING_DAY_STARTS } from '@/modules/comparison/branch-facts';
 import type { Month } from '@/time/calendar';
 import type { SaleRow } from './sales.tables';
 
 /** The ways in which sales are summed. The numbers are stored, so they never change. */
 export const DIMENSION = {
-  /** Keyed 0 before the trading day starts and 1 after. Its quantity counts sales above zero. */
+  /** Always keyed 0. */
   total: 0,
   /** Keyed by the hour. Its quantity counts sales above zero. */
   hour: 1,
@@ -27,18 +26,18 @@ export const QUANTITY_SCALE = 1000;
 /** The `branch_id` of rollups that sum every branch. */
 export const WHOLE_COMPANY = 0;
 
-/** Months share the rollups' `period` column with days, as negative numbers. */
+/** Months and years share the rollups' `period` column with days, as negative numbers that never meet. */
 export const monthPeriod = (month: Month): number => -month;
+export const yearPeriod = (anyMonthOfIt: Month): number => -Math.floor(anyMonthOfIt / 12);
 
 /** What a sale adds to one rollup row. `key` is a label's id unless DIMENSION says otherwise. */
 export type Part = [dimension: number, key: number, amount: Dirhams, quantity: number];
 
 export function partsOf(sale: Pick<SaleRow, 'minute' | 'total' | 'voided' | 'parts'>): Part[] {
   if (sale.voided) return [];
-  const sold = sale.total > 0 ? 1 : 0;
   return [
-    [DIMENSION.total, sale.minute >= TRADING_DAY_STARTS ? 1 : 0, sale.total, sold],
-    [DIMENSION.hour, Math.floor(sale.minute / 60), sale.total, sold],
+    [DIMENSION.total, 0, sale.total, 0],
+    [DIMENSION.hour, Math.floor(sale.minute / 60), sale.total, sale.total > 0 ? 1 : 0],
     ...(JSON.parse(sale.parts) as Part[]),
   ];
 }

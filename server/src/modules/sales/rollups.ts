@@ -1,13 +1,13 @@
 import { bulkInsert } from '@/database/bulk-insert';
 import type { Db } from '@/database/database';
-import { monthOf } from '@/time/calendar';
-import { monthPeriod, partsOf, WHOLE_COMPANY } from './parts';
+import { monthOf, type Month } from '@/time/calendar';
+import { monthPeriod, partsOf, WHOLE_COMPANY, yearPeriod } from './parts';
 import type { RollupRow, SaleRow } from './sales.tables';
 
 const addToRollups = bulkInsert(
   'rollups',
   ['period', 'branch_id', 'dimension', 'key', 'amount', 'quantity', 'records'],
-  `on conflict (period, branch_id, dimension, key) do update set
+  `on conflict (period, dimension, branch_id, key) do update set
     amount = rollups.amount + excluded.amount,
     quantity = rollups.quantity + excluded.quantity,
     records = rollups.records + excluded.records`,
@@ -43,7 +43,7 @@ class Deltas {
   }
 }
 
-/** Each sale counts in four places: its day and its month, for its branch and for the whole company. */
+/** Each sale counts in six places: its day, month and year, for its branch and for the whole company. */
 export async function updateRollups(
   db: Db,
   removed: readonly SaleRow[],
@@ -64,17 +64,19 @@ export async function updateRollups(
   for (const sale of removed) count(sale, -1);
   for (const sale of added) count(sale, 1);
 
-  for (const { period: day, branchId, rows } of [...groups.values()]) {
-    const month = monthPeriod(monthOf(day));
-    for (const wider of [
-      deltasFor(day, WHOLE_COMPANY),
-      deltasFor(month, branchId),
-      deltasFor(month, WHOLE_COMPANY),
-    ]) {
-      for (const row of rows.values())
-        wider.add(row.dimension, row.key, row.amount, row.quantity, row.records);
-    }
+  const sumInto = (narrow: Deltas, period: number, branchId: number): Deltas => {
+    const wider = deltasFor(period, branchId);
+    for (const row of narrow.rows.values())
+      wider.add(row.dimension, row.key, row.amount, row.quantity, row.records);
+    return wider;
+  };
+  const months = new Map<Deltas, Month>();
+  for (const day of [...groups.values()]) {
+    const month = monthOf(day.period);
+    months.set(sumInto(day, monthPeriod(month), day.branchId), month);
   }
+  for (const [deltas, month] of months) sumInto(deltas, yearPeriod(month), deltas.branchId);
+  for (const deltas of [...groups.values()]) sumInto(deltas, deltas.period, WHOLE_COMPANY);
 
   const changed: RollupRow[] = [];
   for (const { rows } of groups.values()) {

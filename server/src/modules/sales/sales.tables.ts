@@ -18,7 +18,7 @@ export interface SaleRow {
 }
 
 export interface RollupRow {
-  /** A Day, or `monthPeriod` of a Month. */
+  /** A Day, a `monthPeriod` or a `yearPeriod`. */
   period: number;
   /** A branch, or WHOLE_COMPANY. */
   branch_id: number;

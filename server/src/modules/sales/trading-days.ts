@@ -1,8 +1,8 @@
 import type { Day } from '@owner-dashboard/shared';
 import { sql } from 'kysely';
-import { inBatches } from '@/database/batches';
+import { among, inBatches } from '@/database/batches';
 import type { Db } from '@/database/database';
-import type { DaySet } from '@/modules/comparison/branch-facts';
+import { TRADING_DAY_STARTS, type DaySet } from '@/modules/comparison/branch-facts';
 import { rangeOf } from '@/time/calendar';
 import { DIMENSION } from './parts';
 import type { SaleRow, SalesTables } from './sales.tables';
@@ -37,15 +37,21 @@ export async function loadTradingDays(
   ranges: readonly { from: Day; to: Day }[],
 ): Promise<(branchId: number) => TradingDays> {
   const blocks = [...new Set(ranges.flatMap(({ from, to }) => rangeOf(blockOf(from), blockOf(to))))];
-  const byBranch = new Map(branchIds.map((id) => [id, new Map<number, BlockRow>()]));
-  for (const row of branchIds.length > 0 ? await loadBlocks(db, branchIds, blocks) : [])
-    byBranch.get(row.branch_id)?.set(row.block, row);
+  // One row for each branch, since turning a thousand rows into objects costs more than finding them.
+  const { rows } = await sql<{ branch_id: number; bits: string }>`
+    select branch_id, string_agg(block || ',' || sold || ',' || sold_late, ',') as bits from trading_days
+    where block in ${among(blocks)} and branch_id in ${among(branchIds)}
+    group by branch_id`.execute(db);
+  const firstBlock = Math.min(...blocks);
+  const lists = new Map(rows.map(({ branch_id, bits }) => [branch_id, bits]));
   return (branchId) => {
-    const rows = byBranch.get(branchId);
-    return {
-      sold: { has: (day) => ((rows?.get(blockOf(day))?.sold ?? 0) & bitOf(day)) !== 0 },
-      soldLate: { has: (day) => ((rows?.get(blockOf(day))?.sold_late ?? 0) & bitOf(day)) !== 0 },
+    const list = JSON.parse(`[${lists.get(branchId) ?? ''}]`) as number[];
+    const daySet = (column: number): DaySet => {
+      const bits: number[] = [];
+      for (let at = 0; at < list.length; at += 3) bits[(list[at] ?? 0) - firstBlock] = list[at + column] ?? 0;
+      return { has: (day) => ((bits[blockOf(day) - firstBlock] ?? 0) & bitOf(day)) !== 0 };
     };
+    return { sold: daySet(1), soldLate: daySet(2) };
   };
 }
 
@@ -100,17 +106,18 @@ export async function updateTradingDays(
   if (touched.length === 0) return;
   const branchIds = [...new Set(touched.map((sale) => sale.branch_id))];
   const days = [...new Set(touched.map((sale) => sale.day))];
-  const selling = new Set<string>();
+  const lastHours = new Map<string, number>();
   for (const batch of inBatches(days)) {
     const rows = await db
       .selectFrom('rollups')
-      .select(['period', 'branch_id', 'key'])
+      .select(({ fn }) => ['period', 'branch_id', fn.max('key').as('hour')])
       .where('period', 'in', batch)
       .where('branch_id', 'in', branchIds)
-      .where('dimension', '=', DIMENSION.total)
+      .where('dimension', '=', DIMENSION.hour)
       .where('quantity', '>', 0)
+      .groupBy(['period', 'branch_id'])
       .execute();
-    for (const row of rows) selling.add(`${row.branch_id} ${row.period} ${row.key}`);
+    for (const row of rows) lastHours.set(`${row.branch_id} ${row.period}`, row.hour);
   }
 
   const stored = await loadBlocks(db, branchIds, [...new Set(days.map(blockOf))]);
@@ -119,11 +126,11 @@ export async function updateTradingDays(
   for (const { branch_id, day } of touched) {
     const name = `${branch_id} ${blockOf(day)}`;
     const row = blocks.get(name) ?? { block: blockOf(day), branch_id, sold: 0, sold_late: 0 };
-    const late = selling.has(`${branch_id} ${day} 1`);
+    const lastHour = lastHours.get(`${branch_id} ${day}`) ?? -1;
     const withBit = (bits: number, on: boolean): number => (on ? bits | bitOf(day) : bits & ~bitOf(day));
     const bits = {
-      sold: withBit(row.sold, late || selling.has(`${branch_id} ${day} 0`)),
-      sold_late: withBit(row.sold_late, late),
+      sold: withBit(row.sold, lastHour >= 0),
+      sold_late: withBit(row.sold_late, lastHour * 60 >= TRADING_DAY_STARTS),
     };
     if (bits.sold !== row.sold || bits.sold_late !== row.sold_late) changed.add(Object.assign(row, bits));
     blocks.set(name, row);

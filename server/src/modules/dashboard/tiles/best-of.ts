@@ -1,7 +1,7 @@
 import { toRiyals, type Day, type Dirhams, type TileDetail } from '@owner-dashboard/shared';
 import type { Compared, Figures } from '@/modules/figures/figures';
-import { money } from './page-parts';
-import { answerOn, nothingRecorded, partRows, unrecordedRow } from './shares';
+import { isRecorded, money, unrecordedRow } from './page-parts';
+import { answerOn, nothingRecorded, partRows } from './shares';
 import type { TileAnswer } from './tile';
 
 /** A day or a month, as a bar and a row. */
@@ -14,19 +14,6 @@ export interface Stretch {
   label: string;
   headline: string;
   tick: string | null;
-}
-
-/** Days before a scope's first sale, or outside its files, are unknown rather than zero. */
-function isRecorded({ branches }: Compared, { from, to, amount }: Stretch): boolean {
-  return (
-    amount !== 0 ||
-    branches.some(
-      ({ firstSale, files }) =>
-        firstSale !== null &&
-        firstSale.day <= to &&
-        (files.length === 0 || files.some((file) => file.from <= to && from <= file.to)),
-    )
-  );
 }
 
 /** A tile that leads with the best of a run of days or months, and draws them all. */

@@ -1,8 +1,8 @@
 import { toRiyals, type DetailRow, type Format } from '@owner-dashboard/shared';
 import type { Compared } from '@/modules/figures/figures';
 import { costsText } from './costs.text';
-import { amountRow, money } from './page-parts';
-import { answerOn, sharesText, unrecordedRow } from './shares';
+import { amountRow, money, unrecordedRow } from './page-parts';
+import { answerOn, sharesText } from './shares';
 import {
   lastMonthSection,
   missingNote,

@@ -21,7 +21,7 @@ export const dayByDayTile: TileDefinition = {
       to: day.at,
       amount: day.amount,
       t: isoDay(day.at),
-      label: dayRow(figures, day, 0).label,
+      label: dayRow(figures, week, day).label,
       headline: day.at === now.day ? text.today : format.date(day.at, 'dddd'),
       tick: index % 2 === 0 ? format.date(day.at, 'ddd') : null,
     }));

@@ -2,8 +2,8 @@ import { defineText, toRiyals, type DetailRow, type Dirhams } from '@owner-dashb
 import type { Slice } from '@/modules/figures/breakdowns';
 import type { Compared, Figures } from '@/modules/figures/figures';
 import { costsText } from './costs.text';
-import { amountRow, money } from './page-parts';
-import { answerOn, named, shareOf, sharesText, totalOf, unrecordedRow } from './shares';
+import { amountRow, money, unrecordedRow } from './page-parts';
+import { answerOn, named, shareOf, sharesText, totalOf } from './shares';
 import { lastMonthSection } from './spending';
 import type { TileDefinition } from './tile';
 

@@ -1,7 +1,7 @@
 import { defineText, type TileDetail } from '@owner-dashboard/shared';
 import type { Slice } from '@/modules/figures/breakdowns';
 import type { Compared, Figures } from '@/modules/figures/figures';
-import { amountRow, byTakings, money } from './page-parts';
+import { amountRow, byTakings, money, unrecordedRow } from './page-parts';
 import {
   answerOn,
   nothingRecorded,
@@ -10,7 +10,6 @@ import {
   shareOf,
   sharesText,
   totalOf,
-  unrecordedRow,
   withRest,
 } from './shares';
 import type { TileDefinition } from './tile';

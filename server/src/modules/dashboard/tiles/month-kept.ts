@@ -3,8 +3,8 @@ import type { Compared, Figures } from '@/modules/figures/figures';
 import { sumOf } from '@/modules/figures/takings';
 import { costsText } from './costs.text';
 import { commissionIn, platformsText } from './delivery-platforms';
-import { amountRow, money, takingsHeadline } from './page-parts';
-import { answerOn, unrecordedRow } from './shares';
+import { amountRow, money, takingsHeadline, unrecordedRow } from './page-parts';
+import { answerOn } from './shares';
 import { lastMonthSection, missingNote, readingNotes, spendingIn } from './spending';
 import type { TileDefinition } from './tile';
 

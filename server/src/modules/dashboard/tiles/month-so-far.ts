@@ -25,7 +25,7 @@ export const monthSoFarTile: TileDefinition = {
           chart: 'line',
           ...(await lineFor(figures, 'month')),
           rowsTitle: monthText(figures.format).byDay,
-          rows: days.map((day) => dayRow(figures, day, month.verdict.takings)),
+          rows: days.map((day) => dayRow(figures, month, day)),
           notes: calendarNotes(figures, month),
         };
       },

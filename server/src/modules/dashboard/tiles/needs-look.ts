@@ -44,8 +44,10 @@ export const needsLookTile: TileDefinition = {
         !branch.current.soldByCut &&
         missingRecords(branch, { ...today.windows, earlier: null }),
     );
-    const quiet =
-      today.branches.length === 0 ? text.noRecords : (wording.received(today.verdict) ?? text.noneSilent);
+    const hadSold = today.branches.some((branch) => branch.earlier.soldByCut);
+    const nothingToReport =
+      wording.received(today.verdict) ?? (hadSold ? text.noneSilent : text.noneLastWeek);
+    const quiet = today.branches.length === 0 ? text.noRecords : nothingToReport;
     return {
       headline:
         names.length === 0

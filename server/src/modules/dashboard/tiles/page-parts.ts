@@ -1,6 +1,7 @@
 import {
   defineText,
   toRiyals,
+  type Day,
   type DetailRow,
   type Dirhams,
   type Format,
@@ -12,9 +13,13 @@ import type { Compared, Figures } from '@/modules/figures/figures';
 import type { Bucket } from '@/modules/figures/takings';
 import type { TileAnswer } from './tile';
 
-const partsText = defineText(
-  () => ({ soFar: (when: string) => `${when}, so far`, noRecords: 'No sales recorded' }),
-  () => ({ soFar: (when) => `${when}، حتى الآن`, noRecords: 'لا مبيعات مسجّلة' }),
+export const partsText = defineText(
+  () => ({
+    soFar: (when: string) => `${when}, so far`,
+    noRecords: 'No sales recorded',
+    notRecorded: 'Not recorded',
+  }),
+  () => ({ soFar: (when) => `${when}، حتى الآن`, noRecords: 'لا مبيعات مسجّلة', notRecorded: 'غير مسجّل' }),
 );
 
 export const money = (format: Format, dirhams: Dirhams): string => format.money(toRiyals(dirhams));
@@ -51,10 +56,35 @@ export function branchRows(figures: Figures, compared: Compared): DetailRow[] {
     .map((branch) => branchRow(figures, compared, branch));
 }
 
-/** A day's takings, with today marked "so far". */
-export function dayRow({ format, now }: Figures, { at, amount }: Bucket, whole: Dirhams): DetailRow {
+export const unrecordedRow = (format: Format, label: string): DetailRow => ({
+  label,
+  value: null,
+  share: null,
+  display: partsText(format).notRecorded,
+});
+
+/** Days before a scope's first sale, or outside its files, are unknown rather than zero. */
+export function isRecorded(
+  { branches }: Compared,
+  { from, to, amount }: { from: Day; to: Day; amount: Dirhams },
+): boolean {
+  return (
+    amount !== 0 ||
+    branches.some(
+      ({ firstSale, files }) =>
+        firstSale !== null &&
+        firstSale.day <= to &&
+        (files.length === 0 || files.some((file) => file.from <= to && from <= file.to)),
+    )
+  );
+}
+
+/** A day's takings within a window, with today marked "so far". */
+export function dayRow({ format, now }: Figures, compared: Compared, { at, amount }: Bucket): DetailRow {
   const date = format.date(at, 'dddd D MMMM');
-  return amountRow(format, at === now.day ? partsText(format).soFar(date) : date, amount, whole);
+  const label = at === now.day ? partsText(format).soFar(date) : date;
+  const recorded = isRecorded(compared, { from: at, to: at, amount });
+  return recorded ? amountRow(format, label, amount, compared.verdict.takings) : unrecordedRow(format, label);
 }
 
 /** A window's takings as a headline. A scope that has never sold has no figure, which is not a zero. */

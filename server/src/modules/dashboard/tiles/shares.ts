@@ -10,12 +10,12 @@ import type { Slice } from '@/modules/figures/breakdowns';
 import type { Compared, Figures } from '@/modules/figures/figures';
 import { sumOf } from '@/modules/figures/takings';
 import { labelNames } from '@/modules/sales/labels';
-import { amountRow, comparedHeading } from './page-parts';
+import { amountRow, comparedHeading, partsText } from './page-parts';
 import type { TileAnswer } from './tile';
 
 export const sharesText = defineText(
   (f) => ({
-    notRecorded: 'Not recorded',
+    notRecorded: partsText(f).notRecorded,
     noSales: 'No sales',
     noneInPeriod: 'None in this period',
     noneReceived: 'None received yet',
@@ -24,7 +24,7 @@ export const sharesText = defineText(
     afterRefunds: 'After refunds',
   }),
   (f) => ({
-    notRecorded: 'غير مسجّل',
+    notRecorded: partsText(f).notRecorded,
     noSales: 'لا مبيعات',
     noneInPeriod: 'لا شيء في هذه الفترة',
     noneReceived: 'لم يصل شيء بعد',
@@ -81,13 +81,6 @@ export async function named({ db }: Figures, slices: readonly Slice[]): Promise<
   );
   return slices.map((slice) => ({ ...slice, label: names.get(slice.id) ?? '' }));
 }
-
-export const unrecordedRow = (format: Format, label: string): DetailRow => ({
-  label,
-  value: null,
-  share: null,
-  display: sharesText(format).notRecorded,
-});
 
 type Headline = Omit<TileAnswer, 'comparable' | 'detail'>;
 

@@ -26,9 +26,15 @@ export interface Spending {
   percent: number | null;
 }
 
+// Three tiles of one poll ask for the same month's costs.
+const knownCosts = new WeakMap<Days, Promise<CostSum[]>>();
+
 async function costsInScope({ db, scope, branches }: Figures, days: Days): Promise<CostSum[]> {
-  const sums = await sumCosts(db, days);
-  return sums.filter((sum) => scope.kind === 'all' || branches.some(({ id }) => id === sum.branch_id));
+  const sums = knownCosts.get(days) ?? sumCosts(db, days);
+  knownCosts.set(days, sums);
+  return (await sums).filter(
+    (sum) => scope.kind === 'all' || branches.some(({ id }) => id === sum.branch_id),
+  );
 }
 
 export function spendingFrom(sums: CostSum[], { branches, windows }: Compared): Spending {

@@ -1,5 +1,5 @@
 import { defineText, type DetailRow } from '@owner-dashboard/shared';
-import type { Figures } from '@/modules/figures/figures';
+import type { Compared, Figures } from '@/modules/figures/figures';
 import { lineFor } from '@/modules/figures/line';
 import type { Bucket } from '@/modules/figures/takings';
 import { comparedHeading, dayRow, money } from './page-parts';
@@ -24,9 +24,9 @@ const weekText = defineText(
 );
 
 /** Each day gets a verdict of its own, so that one odd day does not hide the six fair ones. */
-async function dayAgainstDay(figures: Figures, day: Bucket, whole: number): Promise<DetailRow> {
+async function dayAgainstDay(figures: Figures, week: Compared, day: Bucket): Promise<DetailRow> {
   const { comparison, verdict } = await figures.compare({ day: day.at });
-  const row = { ...dayRow(figures, day, whole), comparison };
+  const row = { ...dayRow(figures, week, day), comparison };
   return verdict.reason === null
     ? { ...row, caption: weekText(figures.format).against(money(figures.format, verdict.earlier)) }
     : row;
@@ -48,7 +48,7 @@ export const vsPrevious7Tile: TileDefinition = {
       async detail() {
         const rows = [];
         for (const day of await figures.takings.byDay(week.windows.current))
-          rows.push(await dayAgainstDay(figures, day, week.verdict.takings));
+          rows.push(await dayAgainstDay(figures, week, day));
         return {
           ...comparedHeading(figures, week),
           chart: 'line',
