@@ -27,7 +27,7 @@ export class Breakdowns {
   constructor(
     private readonly db: Db,
     private readonly selection: Selection,
-    private readonly today: Day,
+    private readonly lastRecorded: Day,
   ) {}
 
   /** A slice for each key, largest amount first. */
@@ -45,7 +45,7 @@ export class Breakdowns {
     const rows = await sumParts(
       this.db,
       dimension,
-      periodsOf(window.from, window.to, this.today),
+      periodsOf(window.from, window.to, this.lastRecorded),
       onlyKey === undefined ? rollupIds : branchIds,
       onlyKey,
     );

@@ -25,6 +25,12 @@ const signedSum = (column: string, { minus }: Periods): ReturnType<typeof sql> =
 const byId = (rows: readonly { id: number; amount: Dirhams }[]): Map<number, Dirhams> =>
   new Map(rows.map(({ id, amount }) => [id, amount]));
 
+/** No branch has a sale on any later day. Days are the only periods above zero. */
+export async function findLastRecordedDay(db: Db): Promise<Day> {
+  const { rows } = await sql<{ day: Day | null }>`select max(period) as day from rollups`.execute(db);
+  return rows[0]?.day ?? 0;
+}
+
 export async function sumByPeriod(db: Db, periods: Ids, branchIds: Ids): Promise<Map<number, Dirhams>> {
   if (periods.length === 0) return new Map();
   const { rows } = await sql<{ id: number; amount: Dirhams }>`

@@ -1,4 +1,4 @@
-import type { Comparison, Format, Scope } from '@owner-dashboard/shared';
+import type { Comparison, Day, Format, Scope } from '@owner-dashboard/shared';
 import type { Db } from '@/database/database';
 import { listSpecialDays, requireCompany, type CompanyRow } from '@/modules/company/company.repository';
 import { loadDirectory, type Directory, type NamedBranch } from '@/modules/company/directory';
@@ -11,6 +11,7 @@ import { loadFeeds } from '@/modules/sales/feeds';
 import { loadTradingDays } from '@/modules/sales/trading-days';
 import { cutAt, utcOffsetAt, type Moment } from '@/time/wall-clock';
 import { Breakdowns } from './breakdowns';
+import { findLastRecordedDay } from './figures.repository';
 import { Memo } from './memo';
 import { select, type Selection } from './scope';
 import { Takings, windowKey } from './takings';
@@ -60,14 +61,15 @@ export class Figures {
     /** By branch id, for the whole company. */
     readonly feeds: ReadonlyMap<number, Feed>,
     selection: Selection,
+    lastRecorded: Day,
   ) {
     this.scope = selection.scope;
     this.branches = selection.branches;
     this.now = cutAt(instant, company.timeZone);
     this.utcOffset = utcOffsetAt(instant, company.timeZone);
     this.wording = new Wording(format, this.now.day);
-    this.takings = new Takings(db, selection, this.now.day);
-    this.breakdowns = new Breakdowns(db, selection, this.now.day);
+    this.takings = new Takings(db, selection, lastRecorded);
+    this.breakdowns = new Breakdowns(db, selection, lastRecorded);
   }
 
   static async open(db: Db, { instant, scope, format }: FiguresRequest): Promise<Figures> {
@@ -79,7 +81,8 @@ export class Figures {
       from: row.first_day,
       to: row.last_day,
     }));
-    return new Figures(db, instant, format, company, directory, specialDays, await loadFeeds(db), selection);
+    const [feeds, lastRecorded] = [await loadFeeds(db), await findLastRecordedDay(db)];
+    return new Figures(db, instant, format, company, directory, specialDays, feeds, selection, lastRecorded);
   }
 
   windows(period: PeriodChoice): WindowPair {

@@ -29,7 +29,7 @@ export class Takings {
   constructor(
     private readonly db: Db,
     private readonly selection: Selection,
-    private readonly today: Day,
+    private readonly lastRecorded: Day,
   ) {}
 
   async total(window: Window): Promise<Dirhams> {
@@ -88,7 +88,7 @@ export class Takings {
 
   /** Every day before the window's last. */
   private wholeDays({ from, to }: Window, branchIds: readonly number[]): Promise<Map<number, Dirhams>> {
-    return sumByBranch(this.db, periodsOf(from, to - 1, this.today), branchIds);
+    return sumByBranch(this.db, periodsOf(from, to - 1, this.lastRecorded), branchIds);
   }
 
   private lastDay(window: Window): Promise<DaySoFar[]> {
