@@ -56,7 +56,7 @@ export const homeText = defineText(
     scopeTitle: 'العلامة أو الفرع',
     periodTitle: 'الفترة',
     chosen: (title, choice) => `${title}: ${choice}`,
-    needsLook: 'يحتاج إلى متابعة',
+    needsLook: 'يحتاج متابعة',
     notSelling: 'لا مبيعات اليوم حتى الآن',
     closed: 'مغلق',
     periods: {
