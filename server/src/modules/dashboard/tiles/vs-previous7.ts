@@ -10,14 +10,14 @@ const weekText = defineText(
   (f) => ({
     title: 'vs previous 7 days',
     bothCut: (cut: number) => `Both cut at ${f.time(cut)}`,
-    seeWhy: 'Open to see why',
+    notAlike: 'The two weeks are not alike',
     dayAgainstDay: 'Day against day',
     against: (amount: string) => `Against ${amount} a week before`,
   }),
   (f) => ({
     title: 'مقابل الأيام السبعة السابقة',
     bothCut: (cut) => `الفترتان حتى ${f.time(cut)}`,
-    seeWhy: 'افتح لمعرفة السبب',
+    notAlike: 'الأسبوعان غير متماثلين',
     dayAgainstDay: 'يوم مقابل يوم',
     against: (amount) => `مقابل ${amount} قبل أسبوع`,
   }),
@@ -41,7 +41,7 @@ export const vsPrevious7Tile: TileDefinition = {
     const { comparable, changeLabel, changePercent } = week.comparison;
     return {
       headline: changeLabel,
-      caption: comparable ? text.bothCut(figures.now.minute) : text.seeWhy,
+      caption: comparable ? text.bothCut(figures.now.minute) : text.notAlike,
       value: changePercent,
       comparable,
       changePercent,
