@@ -24,7 +24,7 @@ const stored = async () => (await ok(company.phone.get('/inbox'))).items;
 
 test('check 8: a money note clears only with a reason, and the list and Home show it', async () => {
   await raise(company, [ITEMS.money_note, ITEMS.stock]);
-  const { frame, panel, button, words, reason } = await openInbox();
+  const { frame, button, words, reason } = await openInbox();
   await button(ITEMS.money_note.title).click();
 
   for (const tooShort of ['', '  ok   ']) {
@@ -47,7 +47,6 @@ test('check 8: a money note clears only with a reason, and the list and Home sho
   expect(await button(ITEMS.money_note.title).innerText()).toContain('Handled');
   expect(await button(ITEMS.stock.title).innerText()).toContain('New');
   await button('Back').click();
-  await panel.poll();
   await button(/^Inbox, 1 /).waitFor();
 });
 

@@ -103,6 +103,18 @@ test('it rests in the background and under another screen, and asks at once on r
   expect(polls()).toBe(3);
 });
 
+test.each([false, true])(
+  'it asks once when its screen is back in front (alwaysPoll: %s)',
+  async (alwaysPoll) => {
+    await show({ focused: false, options: { alwaysPoll } });
+    expect(polls()).toBe(1);
+    fakeServer.takings.today = 9000;
+    await show({ focused: true });
+    expect(polls()).toBe(2);
+    expect(latest()).toMatchObject({ takings: 9000, live: true });
+  },
+);
+
 test('a slow reply for one period is never shown under another', async () => {
   const held = (fakeServer.held = []);
   await app.pass(30_000);

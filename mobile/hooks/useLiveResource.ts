@@ -9,7 +9,7 @@ import { showsFigures } from '../session/gate';
 interface Options {
   /** False keeps the replies out of the snapshot cache. */
   cache?: boolean;
-  /** Polls while another screen is on top, too. */
+  /** Polls while another screen is on top, too, and still asks at once when its own is back in front. */
   alwaysPoll?: boolean;
 }
 
@@ -44,6 +44,12 @@ export function useLiveResource<Data>(
   if (reading !== stored) setReading(reading);
 
   const poller = useRef<Poller | null>(null);
+  // What was done on the screen above may have changed the data. A poller that is only now starting is
+  // not there yet, because this effect comes first, and so it does not ask twice.
+  useLayoutEffect(() => {
+    if (focused) void poller.current?.now();
+  }, [focused]);
+
   // Before the paint, so that figures from an hour ago are not called live even for a frame.
   useLayoutEffect(() => {
     if (!running) return;
