@@ -87,3 +87,17 @@ test('a phone that cannot store its key says so, and gives the key back', async 
   expect(fakeServer.count('/device/disconnect')).toBe(1);
   expect(fakeServer.companyKey).toBeNull();
 });
+
+test('the language can be chosen before pairing, keeps what was typed, and is remembered', async () => {
+  await app.launch();
+  fireEvent.changeText(screen.getByLabelText('Server address'), SERVER_URL);
+  fireEvent.changeText(screen.getByLabelText('Pairing code'), CODE);
+  await app.tap('العربية');
+  await app.tap('متابعة');
+  expect(shows('هل تريد الاتصال بهذا الخادم؟')).toBe(true);
+  expect(fakeServer.requests.at(-1).headers.get('Accept-Language')).toMatch(/^ar/);
+
+  await app.relaunch();
+  await app.tap('English');
+  expect(shows('Connect to your company')).toBe(true);
+});

@@ -13,6 +13,7 @@ import { connectText, type ConnectText } from '../../i18n/connect';
 import { connectDefaults } from '../../services/device/identity';
 import { ConfirmServer } from './ConfirmServer';
 import { GatePage } from './GatePage';
+import { LanguageSwitch } from './LanguageSwitch';
 import { Note } from './Note';
 import { describePairingProblem } from './problems';
 import { ScanPanel } from './ScanPanel';
@@ -91,6 +92,7 @@ export function ConnectScreen(): ReactElement {
       />
       {flow.problem && <Note wrong>{describePairingProblem(flow.problem, text)}</Note>}
       <Button kind="secondary" label={text.continue} busy={flow.busy} onPress={submit} />
+      <LanguageSwitch />
     </GatePage>
   );
 }
