@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ReachableContext } from '../context/ReachableContext';
 
 export interface VeilProps {
   /** `hidden` is neither drawn nor reachable. `inert` is drawn, but out of reach of touch and screen readers. */
@@ -10,6 +11,7 @@ export interface VeilProps {
 /** Its children stay mounted and laid out, so they keep their scroll position and typed text. */
 export function Veil({ state, children }: VeilProps): ReactElement {
   const shown = state === 'shown';
+  const reachable = useContext(ReachableContext) && shown;
   return (
     <View
       collapsable={false}
@@ -17,7 +19,7 @@ export function Veil({ state, children }: VeilProps): ReactElement {
       importantForAccessibility={shown ? 'auto' : 'no-hide-descendants'}
       style={[styles.fill, !shown && styles.inert, state === 'hidden' && styles.hidden]}
     >
-      {children}
+      <ReachableContext value={reachable}>{children}</ReachableContext>
     </View>
   );
 }

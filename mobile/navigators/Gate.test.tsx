@@ -1,7 +1,14 @@
+import { screen } from '@testing-library/react-native';
+import ScreenCapture from 'expo-screen-capture/build/ExpoScreenCapture';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import * as app from '../test/app';
 import { holds, shows, TODAY } from '../test/app';
 import { fakePhone } from '../test/fakePhone';
 import { fakeServer } from '../test/fakeServer';
+
+const ANSWER = /Takings today are/;
 
 app.useFreshPhone();
 beforeEach(() => app.signIn());
@@ -58,6 +65,27 @@ describe('the lock', () => {
     },
   );
 
+  test('an answer that arrives behind it is not spoken by a screen reader until it opens', async () => {
+    const answersSpoken = () =>
+      AccessibilityInfo.announceForAccessibility.mock.calls.filter(([said]) => ANSWER.test(said)).length;
+    await app.tap('Assistant');
+    const held = (fakeServer.held = []);
+    await app.tap(/today/i);
+    fakeServer.held = null;
+    await app.leave();
+    // A suspended app's timers stand still, so its request outlives the timeout.
+    jest.setSystemTime(Date.now() + 120_000);
+    await app.comeBack();
+    await app.happen(held.pop());
+    expect(shows('Locked') && holds(ANSWER)).toBe(true);
+    expect(answersSpoken()).toBe(0);
+
+    await app.answerPrompt(true);
+    await app.leave();
+    await app.comeBack();
+    expect(answersSpoken()).toBe(1);
+  });
+
   test('a passcode removed while the app was away blocks it on return', async () => {
     await app.leave();
     fakePhone.securityLevel = 0;
@@ -69,6 +97,25 @@ describe('the lock', () => {
     expect(fakeServer.requests).toHaveLength(asked);
   });
 });
+
+test('each new Android window is hidden from the app switcher, and iOS is asked only once', async () => {
+  ScreenCapture.preventScreenCapture.mockClear();
+  await app.relaunch();
+  expect(ScreenCapture.preventScreenCapture).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  expect(ScreenCapture.enableAppSwitcherProtection).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+});
+
+if (Platform.OS === 'ios') {
+  test('the assistant and the lock, which iOS puts outside the root view, find their own safe area', async () => {
+    await app.tap('Assistant');
+    const modal = screen.UNSAFE_getAllByProps({ stackPresentation: 'fullScreenModal' })[0];
+    await app.leave();
+    await app.pass(120_000);
+    await app.comeBack();
+    for (const outside of [modal, screen.UNSAFE_getByType(FullWindowOverlay)])
+      expect(outside.findAllByType(SafeAreaProvider)).toHaveLength(1);
+  });
+}
 
 describe('storage', () => {
   test('that cannot be read is retried, not taken as unpaired', async () => {

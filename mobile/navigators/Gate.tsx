@@ -14,6 +14,7 @@ import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { SignInScreen } from '../screens/connect/SignInScreen';
 import { isCovered, isSigningIn, stageOf, type Stage } from '../session/gate';
 import { palette } from '../theme';
+import { OwnSafeArea } from './OwnSafeArea';
 
 const SCREENS: Partial<Record<Stage, ComponentType>> = {
   no_passcode: NoPasscodeScreen,
@@ -30,7 +31,9 @@ function Layer({ aboveModals, children }: { aboveModals: boolean; children: Reac
   if (!aboveModals || Platform.OS !== 'ios') return <View style={styles.layer}>{children}</View>;
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
-      <View style={[styles.layer, { direction }]}>{children}</View>
+      <View style={[styles.layer, { direction }]}>
+        <OwnSafeArea>{children}</OwnSafeArea>
+      </View>
     </FullWindowOverlay>
   );
 }

@@ -5,6 +5,7 @@ import { Veil } from '../components/Veil';
 import { useGate } from '../context/GateContext';
 import { ScreenContext } from '../context/ScreenContext';
 import { isCovered, isSigningIn, showsFigures } from '../session/gate';
+import { OwnSafeArea } from './OwnSafeArea';
 
 /** Each screen hides itself, because iOS presents a modal outside the view that holds the stack. */
 export function ScreenShell({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactElement {
@@ -15,7 +16,9 @@ export function ScreenShell({ routeKey, children }: { routeKey: string; children
   return (
     <Veil state={showsFigures(gate) || asksForPin ? 'shown' : 'hidden'}>
       <ScreenContext value={screen}>
-        <SheetHost>{children}</SheetHost>
+        <OwnSafeArea>
+          <SheetHost>{children}</SheetHost>
+        </OwnSafeArea>
       </ScreenContext>
     </Veil>
   );

@@ -57,7 +57,7 @@ export class Gatekeeper {
 
   /** Looks for a passcode, and only then reads storage if that is still to do. */
   async checkDevice(): Promise<void> {
-    // Android refuses this until the app has a window, so it is asked for again on every return.
+    // On Android this holds for one window, and is refused until there is one, so every return asks again.
     const shielded = shieldAppSwitcher().catch(() => undefined);
     const set = await hasPasscode().catch(() => false);
     await shielded;

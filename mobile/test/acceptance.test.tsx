@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import ScreenCapture from 'expo-screen-capture/build/ExpoScreenCapture';
 import { ActivityIndicator, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import * as app from './app';
@@ -95,11 +95,11 @@ test('check 12: the app switcher shows no figures, and a return after 2 minutes 
     expect(figure).not.toBeVisible();
   if (Platform.OS === 'ios') {
     expect(within(screen.UNSAFE_getByType(FullWindowOverlay)).getByTestId('logo-cover')).toBe(cover);
-    expect(enableAppSwitcherProtectionAsync).toHaveBeenCalled();
+    expect(ScreenCapture.enableAppSwitcherProtection).toHaveBeenCalled();
     // On iOS this one would blank the logo too.
-    expect(preventScreenCaptureAsync).not.toHaveBeenCalled();
+    expect(ScreenCapture.preventScreenCapture).not.toHaveBeenCalled();
   } else {
-    expect(preventScreenCaptureAsync).toHaveBeenCalled();
+    expect(ScreenCapture.preventScreenCapture).toHaveBeenCalled();
   }
 
   const asked = fakeServer.requests.length;

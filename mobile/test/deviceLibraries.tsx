@@ -115,9 +115,10 @@ jest.mock('expo-crypto', () => {
   };
 });
 
-jest.mock('expo-screen-capture', () => ({
-  preventScreenCaptureAsync: jest.fn(async () => {}),
-  enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+// Only the native half, since the JavaScript half decides which calls reach it.
+jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
+  preventScreenCapture: jest.fn(async () => {}),
+  enableAppSwitcherProtection: jest.fn(async () => {}),
 }));
 
 jest.mock('expo-camera', () => {

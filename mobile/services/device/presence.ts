@@ -12,10 +12,16 @@ export function watchForeground(listener: (inFront: boolean) => void): () => voi
   return () => subscription.remove();
 }
 
+let shieldsAsked = 0;
+
 /**
  * Android takes its snapshot before the app hears that it is leaving, so only a blank card is safe.
  * On iOS the blur is drawn natively, beneath the logo cover, in case that comes a frame late.
  */
-export function shieldAppSwitcher(): Promise<void> {
-  return Platform.OS === 'android' ? preventScreenCaptureAsync() : enableAppSwitcherProtectionAsync(1);
+export async function shieldAppSwitcher(): Promise<void> {
+  shieldsAsked += 1;
+  // Android may replace the window while this code lives on, and the library ignores a key that it has seen.
+  if (Platform.OS === 'android') return preventScreenCaptureAsync(`window-${shieldsAsked}`);
+  // On iOS each call adds another pair of observers.
+  if (shieldsAsked === 1) await enableAppSwitcherProtectionAsync(1);
 }
