@@ -65,6 +65,24 @@ describe('the lock', () => {
     },
   );
 
+  if (Platform.OS === 'android') {
+    test('a prompt that was lost with its window does not block the next one', async () => {
+      await app.relaunch();
+      await app.relaunch();
+      expect(shows('Try again')).toBe(false);
+      await app.answerPrompt(true);
+      expect(shows(TODAY)).toBe(true);
+    });
+
+    test('a prompt that never shows is no dead end', async () => {
+      await app.relaunch();
+      await app.tap('Cancel');
+      await app.tap('Try again');
+      await app.answerPrompt(true);
+      expect(shows(TODAY)).toBe(true);
+    });
+  }
+
   test('an answer that arrives behind it is not spoken by a screen reader until it opens', async () => {
     const answersSpoken = () =>
       AccessibilityInfo.announceForAccessibility.mock.calls.filter(([said]) => ANSWER.test(said)).length;

@@ -74,7 +74,7 @@ export class Gatekeeper {
     }
   }
 
-  /** One prompt at a time: on Android a second cancels the first. */
+  /** One prompt at a time: a second would take the place of the first. */
   async unlock(message: string, cancelLabel: string): Promise<void> {
     const { era, lock } = this.gate;
     if (stageOf(this.gate) !== 'unlock' || lock === 'prompting') return;

@@ -33,12 +33,16 @@ jest.mock('@react-native-community/netinfo', () => {
 });
 
 jest.mock('expo-local-authentication', () => {
+  const { Platform } = require('react-native');
   const { fakePhone } = require('./fakePhone');
   return {
     SecurityLevel: { NONE: 0, SECRET: 1, BIOMETRIC_WEAK: 2, BIOMETRIC_STRONG: 3 },
     getEnrolledLevelAsync: async () => fakePhone.securityLevel,
-    authenticateAsync: () =>
-      new Promise((resolve) => fakePhone.prompts.push((success) => resolve({ success }))),
+    async authenticateAsync() {
+      if (Platform.OS === 'android' && fakePhone.prompts.length > 0) return { success: false };
+      return new Promise((resolve) => fakePhone.prompts.push((success) => resolve({ success })));
+    },
+    cancelAuthenticate: async () => fakePhone.prompts.shift()?.(false),
   };
 });
 

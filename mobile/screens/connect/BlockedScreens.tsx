@@ -4,6 +4,7 @@ import { useGate } from '../../context/GateContext';
 import { useText } from '../../context/LocaleContext';
 import { commonText } from '../../i18n/common';
 import { connectText } from '../../i18n/connect';
+import { dismissPrompt } from '../../services/device/lock';
 import { isCovered } from '../../session/gate';
 import { DisconnectButton } from './DisconnectButton';
 import { GatePage } from './GatePage';
@@ -42,7 +43,14 @@ export function UnlockScreen(): ReactElement {
     if (due) unlock();
   }, [due, unlock]);
 
-  if (gate.lock !== 'refused') return <GatePage title={text.locked} hint={gate.pairing?.companyName} />;
+  if (gate.lock !== 'refused') {
+    return (
+      <GatePage title={text.locked} hint={gate.pairing?.companyName}>
+        {/* The prompt covers this, so it is reached only when the prompt has failed to show. */}
+        {dismissPrompt && <Button kind="quiet" label={cancel} onPress={() => void dismissPrompt?.()} />}
+      </GatePage>
+    );
+  }
   return (
     <GatePage title={text.locked} hint={text.unlockRefused}>
       <Button icon="lock-open-outline" label={retry} onPress={unlock} />

@@ -11,3 +11,5 @@ export function promptUnlock(message: string): Promise<boolean> {
     pretendPhone.set({ prompt: { message, answer } });
   });
 }
+
+export const dismissPrompt: (() => Promise<void>) | null = null;
