@@ -1,8 +1,9 @@
 import { BUILT_IN_TILES } from '@owner-dashboard/shared';
 import { ok } from '@test/client';
+import { URI } from 'otpauth';
 import { screenshot, useBrowser } from './support/browser';
 import { ITEMS, raise } from './support/inbox';
-import { enterPin, openPhone, openPreview } from './support/phone';
+import { enterPin, openPhone, openPreview, pairPhone, tapDigits } from './support/phone';
 import { serveCompany } from './support/server';
 
 const newPage = useBrowser();
@@ -119,6 +120,39 @@ test('the gate is in Arabic on an Arabic phone', async () => {
   await panel.poll();
   await frame.getByText(/عيّن رمز دخول/).waitFor();
   await look('no-passcode');
+  expect(faults).toEqual({});
+});
+
+test('the scanner, the authenticator, the inline PIN and the storage error are in Arabic, on a small phone', async () => {
+  const owner = { name: 'المالك', pin: '048291', authenticator: true };
+  const { id, otpauthUrl } = await ok(company.office.post('/office/api/staff', owner));
+  const phone = await openPreview(newPage, company, { locale: 'ar-QA', width: 320, height: 568 });
+  const { page, frame, panel } = phone;
+  const { look, faults, button } = inspector(frame);
+  await button('مسح رمز QR').click();
+  await look('scanner');
+  await button('إيقاف المسح').click();
+
+  await pairPhone(phone, (await company.newCode(id)).link);
+  await enterPin(frame, owner.pin);
+  await frame.getByText('أدخل رمز المصادقة').waitFor();
+  await look('authenticator');
+  const timestamp = Date.parse((await company.dashboard()).asOf);
+  await tapDigits(frame, URI.parse(otpauthUrl).generate({ timestamp }));
+
+  await button('المساعد').click();
+  await ok(company.office.post(`/office/api/staff/${id}/pin`, { pin: '739105' }));
+  await button('كم مبيعات اليوم؟').click();
+  await frame.getByText('انتهت جلستك.').waitFor();
+  await look('inline-pin');
+  await enterPin(frame, '739105');
+  await frame.getByText('أدخل رمز المصادقة').waitFor();
+  await look('inline-authenticator');
+
+  await page.evaluate(() => localStorage.setItem('preview.secret.pairing', 'damaged'));
+  await panel.reopen();
+  await frame.getByText(/تعذّر فتح التخزين الآمن/).waitFor();
+  await look('storage-error');
   expect(faults).toEqual({});
 });
 
