@@ -27,9 +27,13 @@ export function validate<Value>(
   return result.value;
 }
 
-/** Trimmed text that both databases can store. */
+/** Trimmed text that both databases store as it is. Half an emoji, left by a till's truncation, is not. */
 export const textField = (maxLength = MAX_TEXT_LENGTH): Joi.StringSchema =>
-  Joi.string().trim().max(maxLength).pattern(/\0/, { invert: true });
+  Joi.string()
+    .trim()
+    .replace(/\p{Surrogate}/gu, '\uFFFD')
+    .max(maxLength)
+    .pattern(/\0/, { invert: true });
 
 /** A sender's own id for a record: text, or a whole number that becomes text. */
 export const recordIdField = (): Joi.AlternativesSchema =>

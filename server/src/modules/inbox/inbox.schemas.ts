@@ -2,9 +2,19 @@ import { INBOX_KINDS, REASON_LENGTH, type InboxDecision, type InboxKind } from '
 import Joi from 'joi';
 import type { Position } from '@/database/keyset';
 import { branchIdField, cursorField, optionalTextField } from '@/middleware/record-fields';
-import { batchField, instantField, moneyField, recordIdField, textField } from '@/middleware/validate';
+import {
+  batchField,
+  instantField,
+  MAX_TEXT_LENGTH,
+  moneyField,
+  recordIdField,
+  textField,
+} from '@/middleware/validate';
 import type { ItemFilter } from './inbox.repository';
 import type { Item, ItemRecord } from './inbox.service';
+
+/** Room for the longest text even when it is all emoji, which count twice. */
+const longText = optionalTextField(2 * MAX_TEXT_LENGTH);
 
 const flag = Joi.boolean().strict().empty(null);
 
@@ -17,7 +27,7 @@ const onlyFor = (kind: InboxKind, part: Joi.ObjectSchema): Joi.ObjectSchema =>
 const itemFields = {
   kind: Joi.valid(...INBOX_KINDS).required(),
   title: textField().required(),
-  body: optionalTextField(),
+  body: longText,
   isMoney: flag,
   needsDesktopApproval: flag,
   dayClose: onlyFor(
@@ -38,7 +48,7 @@ const itemFields = {
     'review',
     Joi.object({
       stars: Joi.number().strict().integer().min(1).max(5).required(),
-      text: optionalTextField().default(''),
+      text: longText.default(''),
       channel: optionalTextField().default(''),
     }),
   ),

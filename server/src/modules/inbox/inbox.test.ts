@@ -130,6 +130,26 @@ test('a review of markup, emoji and two languages comes back whole', async () =>
   expect((await company.tile('complaints')).detail.rows[0].text).toBe(text);
 });
 
+test('a review of 5,000 emoji is taken whole', async () => {
+  const text = '😀'.repeat(5000);
+  await ok(send(note('emoji', { kind: 'review', review: { stars: 5, text } })));
+  expect((await read('emoji')).review.text).toBe(text);
+});
+
+test('text that a till cut off in the middle of an emoji can be sent again', async () => {
+  const cut = 'Cake 🎂'.slice(0, -1);
+  const lines = [{ item: cut, quantity: 1, amount: 5 }];
+  const batches = {
+    sales: { sales: [{ id: cut, branch: cut, at: '2027-01-06T12:00', total: 5, lines }] },
+    costs: { costs: [{ id: cut, date: '2027-01-06', category: 'food', amount: 5 }] },
+    inbox: { items: [note(cut)] },
+  };
+  for (const [route, batch] of Object.entries(batches)) {
+    await ok(company.till.post(`/records/${route}`, batch));
+    expect(await ok(company.till.post(`/records/${route}`, batch))).toMatchObject({ unchanged: 1 });
+  }
+});
+
 test.each([
   ['items[0].review', { kind: 'review' }],
   ['items[0].review.stars', { kind: 'review', review: { stars: 6 } }],
