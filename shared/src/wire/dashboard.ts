@@ -70,6 +70,9 @@ export interface Dashboard extends Comparison {
   scope: Scope;
   period: Period;
   asOf: string;
+  /** A reply is live when it is sent. The phone keeps its own account of how old a saved one is. */
+  fetchedAt: string;
+  live: true;
   currency: 'QAR';
   /** Minutes ahead of UTC at `asOf`. */
   utcOffset: number;

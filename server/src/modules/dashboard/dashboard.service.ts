@@ -11,10 +11,13 @@ export type Hero = Omit<Dashboard, 'tiles' | 'unread' | 'inboxSequence'>;
 
 export async function heroFor(figures: Figures, period: Period): Promise<Hero> {
   const { comparison, verdict, windows } = await figures.compare(period);
+  const asOf = new Date(figures.instant).toISOString();
   return {
     scope: figures.scope,
     period,
-    asOf: new Date(figures.instant).toISOString(),
+    asOf,
+    fetchedAt: asOf,
+    live: true,
     currency: 'QAR',
     utcOffset: figures.utcOffset,
     ...comparison,

@@ -116,4 +116,8 @@ test('costs dated past the end of a branch’s files give no ratio, and its late
   });
   const days = (await company.tile('day_by_day')).detail.rows.map(({ value }) => value);
   expect(days).toEqual([null, null, 1000, null, null, null, null]);
+
+  await company.setNow('2027-02-03T13:00:00+03:00');
+  for (const id of ['last7', 'month_so_far'])
+    expect(await company.tile(id)).toMatchObject({ value: null, headline: 'No sales recorded' });
 });

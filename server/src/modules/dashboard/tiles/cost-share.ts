@@ -1,7 +1,7 @@
 import { toRiyals, type DetailRow, type Format } from '@owner-dashboard/shared';
 import type { Compared } from '@/modules/figures/figures';
 import { costsText } from './costs.text';
-import { amountRow, money, unrecordedRow } from './page-parts';
+import { amountRow, inLine, money, unrecordedRow } from './page-parts';
 import { answerOn, sharesText } from './shares';
 import {
   lastMonthSection,
@@ -16,12 +16,17 @@ import type { TileAnswer, TileDefinition } from './tile';
 /** A caption, followed by "2 of 3 branches" when the figure leaves some out. */
 function qualified(format: Format, caption: string, { active, uncovered }: Spending): string {
   if (uncovered.length === 0) return caption;
-  return `${caption} · ${costsText(format).someBranches(active.length - uncovered.length, active.length)}`;
+  return inLine(
+    format,
+    caption,
+    costsText(format).someBranches(active.length - uncovered.length, active.length),
+  );
 }
 
 function shareText(format: Format, spending: Spending): string {
   const text = costsText(format);
-  const noShare = spending.salesWhole ? text.noTakings : text.salesIncomplete;
+  const noRatio = (spending.amount ?? 0) < 0 ? text.creditsOutweigh : text.noTakings;
+  const noShare = spending.salesWhole ? noRatio : text.salesIncomplete;
   return qualified(
     format,
     spending.percent === null ? noShare : sharesText(format).ofTakings(spending.percent),

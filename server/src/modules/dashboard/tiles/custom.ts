@@ -6,8 +6,16 @@ import { answerOn, named, nothingRecorded, partRows, shareCaption, totalOf } fro
 import type { TileDefinition } from './tile';
 
 const customText = defineText(
-  () => ({ counts: 'What this card counts', lacking: 'Not in these sales' }),
-  () => ({ counts: 'ما تحسبه هذه البطاقة', lacking: 'غير مذكور في هذه المبيعات' }),
+  () => ({
+    counts: 'What this card counts',
+    lacking: 'Not in these sales',
+    gross: 'More than the net takings',
+  }),
+  () => ({
+    counts: 'ما تحسبه هذه البطاقة',
+    lacking: 'غير مذكور في هذه المبيعات',
+    gross: 'أكثر من صافي المبيعات',
+  }),
 );
 
 /** The takings of the names that Head Office chose. */
@@ -22,12 +30,13 @@ export function customTile(card: Card): TileDefinition {
       const slices = await figures.breakdowns.by(card.source, compared.windows.current);
       const chosen = slices.filter(({ id }) => card.labelIds.includes(id));
       const total = totalOf(chosen);
+      const { takings } = compared.verdict;
       // When the sales do carry this field, none of the chosen names is a true zero.
       const headline =
         slices.length > 0
           ? {
               headline: money(format, total),
-              caption: shareCaption(format, total, compared.verdict.takings),
+              caption: total > Math.max(takings, 0) ? text.gross : shareCaption(format, total, takings),
               value: toRiyals(total),
             }
           : nothingRecorded(format, compared, text.lacking);

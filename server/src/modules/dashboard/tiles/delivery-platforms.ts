@@ -2,7 +2,7 @@ import { defineText, toRiyals, type DetailRow, type Dirhams } from '@owner-dashb
 import type { Slice } from '@/modules/figures/breakdowns';
 import type { Compared, Figures } from '@/modules/figures/figures';
 import { costsText } from './costs.text';
-import { amountRow, money, unrecordedRow } from './page-parts';
+import { amountRow, inLine, money, unrecordedRow } from './page-parts';
 import { answerOn, named, shareOf, sharesText, totalOf } from './shares';
 import { lastMonthSection } from './spending';
 import type { TileDefinition } from './tile';
@@ -48,7 +48,10 @@ const feeOf = (fees: readonly Slice[], id: number): Slice | undefined => fees.fi
 
 export async function commissionIn({ breakdowns }: Figures, { windows }: Compared): Promise<Commission> {
   const apps = await breakdowns.by('deliveryApp', windows.current);
-  const fees = await breakdowns.by('commission', windows.current);
+  // A till that writes a commission of 0 on every counter sale has said nothing about the platforms.
+  const fees = (await breakdowns.by('commission', windows.current)).filter(
+    ({ id, amount }) => id !== NO_APP || amount !== 0,
+  );
   const whole = apps.every(({ id, records }) => feeOf(fees, id)?.records === records);
   return { apps, fees, amount: fees.length > 0 ? totalOf(fees) : null, whole };
 }
@@ -62,7 +65,7 @@ async function platformRows(figures: Figures, month: Compared): Promise<DetailRo
     const sales = text.sales(money(format, app.amount));
     if (!fee) return { ...unrecordedRow(format, app.label), caption: sales };
     const rest = fee.records === app.records ? text.net(money(format, app.amount - fee.amount)) : text.partly;
-    return { ...amountRow(format, app.label, fee.amount, amount ?? 0), caption: `${sales} · ${rest}` };
+    return { ...amountRow(format, app.label, fee.amount, amount ?? 0), caption: inLine(format, sales, rest) };
   });
   const unnamed = feeOf(fees, NO_APP);
   if (unnamed) rows.push(amountRow(format, text.noApp, unnamed.amount, amount ?? 0));

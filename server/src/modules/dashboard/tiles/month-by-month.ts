@@ -1,6 +1,7 @@
 import { defineText } from '@owner-dashboard/shared';
 import { firstDayOf, isoMonth, lastDayOf, monthOf } from '@/time/calendar';
 import { bestOf } from './best-of';
+import { money } from './page-parts';
 import type { TileDefinition } from './tile';
 
 const monthsText = defineText(
@@ -10,6 +11,7 @@ const monthsText = defineText(
     lastTwelve: `The last ${f.number(12)} months`,
     soFar: (month: string) => `${month}, so far`,
     since: (month: string, day: string) => `${month}, from ${day}`,
+    against: (amount: string, window: string) => `Against ${amount} for ${window}`,
     short: 'MMM',
   }),
   (f) => ({
@@ -18,6 +20,7 @@ const monthsText = defineText(
     lastTwelve: `آخر ${f.number(12)} شهرًا`,
     soFar: (month) => `${month}، حتى الآن`,
     since: (month, day) => `${month}، من ${day}`,
+    against: (amount, window) => `مقابل ${amount} في ${window}`,
     short: 'MMMM',
   }),
 );
@@ -47,6 +50,23 @@ export const monthByMonthTile: TileDefinition = {
         tick: index % 3 === 1 ? short : null,
       };
     });
-    return bestOf(figures, compared, months, { windowLabel: text.lastTwelve, rowsTitle: text.byMonth });
+    const best = bestOf(figures, compared, months, { rowsTitle: text.byMonth });
+    return {
+      ...best,
+      // The headline is seldom about this month, so this month's comparison goes on its own row.
+      async detail() {
+        const { comparison, windows, rows = [], ...page } = await best.detail();
+        const { verdict } = compared;
+        const caption =
+          verdict.reason === null && windows?.earlier
+            ? text.against(money(format, verdict.earlier), windows.earlier.label)
+            : undefined;
+        return {
+          ...page,
+          windowLabel: text.lastTwelve,
+          rows: rows.map((row) => (row === rows.at(-1) ? { ...row, comparison, caption } : row)),
+        };
+      },
+    };
   },
 };

@@ -18,15 +18,28 @@ export const partsText = defineText(
     soFar: (when: string) => `${when}, so far`,
     noRecords: 'No sales recorded',
     notRecorded: 'Not recorded',
+    separator: ' · ',
   }),
-  () => ({ soFar: (when) => `${when}، حتى الآن`, noRecords: 'لا مبيعات مسجّلة', notRecorded: 'غير مسجّل' }),
+  () => ({
+    soFar: (when) => `${when}، حتى الآن`,
+    noRecords: 'لا مبيعات مسجّلة',
+    notRecorded: 'غير مسجّل',
+    // Beside Arabic-Indic digits a middle dot reads as a zero.
+    separator: '، ',
+  }),
 );
+
+/** The phrases that are there, on one line. */
+export const inLine = (format: Format, ...phrases: (string | undefined)[]): string =>
+  phrases.filter(Boolean).join(partsText(format).separator);
 
 export const money = (format: Format, dirhams: Dirhams): string => format.money(toRiyals(dirhams));
 
-/** A row for an amount, with its share of `whole` when there is one. */
+export const isPartOf = (part: Dirhams, whole: Dirhams): boolean => whole > 0 && part >= 0 && part <= whole;
+
+/** A row for an amount, with its share of `whole` when refunds leave it one. */
 export function amountRow(format: Format, label: string, amount: Dirhams, whole: Dirhams = 0): DetailRow {
-  const share = whole > 0 ? Math.round((amount / whole) * 1e4) / 1e4 : null;
+  const share = isPartOf(amount, whole) ? Math.round((amount / whole) * 1e4) / 1e4 : null;
   return { label, value: toRiyals(amount), share, display: money(format, amount) };
 }
 
@@ -87,12 +100,13 @@ export function dayRow({ format, now }: Figures, compared: Compared, { at, amoun
   return recorded ? amountRow(format, label, amount, compared.verdict.takings) : unrecordedRow(format, label);
 }
 
-/** A window's takings as a headline. A scope that has never sold has no figure, which is not a zero. */
+/** A window's takings as a headline. A window with no records has no figure, which is not a zero. */
 export function takingsHeadline(
   { format }: Figures,
-  { branches, comparison }: Compared,
+  compared: Compared,
 ): Omit<TileAnswer, 'caption' | 'detail'> {
-  const recorded = comparison.takings !== 0 || branches.some(({ firstSale }) => firstSale !== null);
+  const { comparison, windows, verdict } = compared;
+  const recorded = isRecorded(compared, { ...windows.current, amount: verdict.takings });
   return {
     headline: recorded ? format.money(comparison.takings) : partsText(format).noRecords,
     value: recorded ? comparison.takings : null,

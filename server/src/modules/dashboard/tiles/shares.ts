@@ -10,7 +10,7 @@ import type { Slice } from '@/modules/figures/breakdowns';
 import type { Compared, Figures } from '@/modules/figures/figures';
 import { sumOf } from '@/modules/figures/takings';
 import { labelNames } from '@/modules/sales/labels';
-import { amountRow, comparedHeading, partsText } from './page-parts';
+import { amountRow, comparedHeading, isPartOf, partsText } from './page-parts';
 import type { TileAnswer } from './tile';
 
 export const sharesText = defineText(
@@ -44,7 +44,7 @@ export const totalOf = (parts: readonly { amount: Dirhams }[]): Dirhams =>
 
 /** In percent. Null when refunds leave a part that is not between none and all of the whole. */
 export function shareOf(part: Dirhams, whole: Dirhams): number | null {
-  return whole > 0 && part >= 0 && part <= whole ? percentOf(part, whole) : null;
+  return isPartOf(part, whole) ? percentOf(part, whole) : null;
 }
 
 /** "15.0% of takings" */

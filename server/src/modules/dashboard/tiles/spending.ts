@@ -98,7 +98,7 @@ export function missingNote(
   return [text.missingAt(text[category], wording.names(spending.uncovered.map(({ label }) => label)))];
 }
 
-/** What an owner needs to know to read this month's costs of these categories rightly. */
+/** What an owner needs to know to read this month's and last month's costs of these categories rightly. */
 export async function readingNotes(
   figures: Figures,
   { setting, windows }: Compared,
@@ -113,7 +113,7 @@ export async function readingNotes(
   const shared = (await sumCosts(db, windows.current)).some((sum) => counts(sum) && sum.branch_id === null);
   const { recordsStart } = setting;
   return [
-    ...(recordsStart !== null && recordsStart > windows.current.from
+    ...(recordsStart !== null && recordsStart > firstDayOf(monthOf(now.day) - 1)
       ? [text.salesStart(format.date(recordsStart))]
       : []),
     ...(later.length > 0 ? [text.later(money(format, totalOf(later)))] : []),

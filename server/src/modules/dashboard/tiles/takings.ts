@@ -32,7 +32,7 @@ const takingsText = defineText(
     moversLikeForLike: 'معظم التغيّر في الفروع المتماثلة',
     fromTo: (earlier, now) => `من ${earlier} إلى ${now}`,
     likeForLike: (count) =>
-      `مقارنة متماثلة · ${arabicPlural(count, {
+      `مقارنة متماثلة، ${arabicPlural(count, {
         one: 'فرع واحد عمل',
         two: 'فرعان عملا',
         few: `${f.number(count)} فروع عملت`,
