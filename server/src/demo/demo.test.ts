@@ -6,6 +6,8 @@ import { companyFor, dashboardFor } from '@/modules/dashboard/dashboard.service'
 import { Figures } from '@/modules/figures/figures';
 import { countItems } from '@/modules/inbox/inbox.repository';
 import { prepareDemo } from './company';
+import { salesOn } from './orders';
+import { BRANCHES } from './restaurants';
 import { catchUp } from './trading';
 
 const opened = [];
@@ -68,6 +70,13 @@ test.each([
   }
   const { setting } = await demo.ask((figures) => figures.compare('today'));
   expect(setting.recordsStart * 86_400_000).toBe(Date.UTC(Number(day.slice(0, 4)) - 1));
+});
+
+test('the lunch branches open one by one, each at the same minute every day', () => {
+  const lunch = BRANCHES.filter(({ brand }) => brand.hours[0] === 0);
+  const openings = (day) => lunch.map((branch) => salesOn(day, branch, 20_800, 1)[0].at % 86_400_000);
+  expect(new Set(openings(20_824)).size).toBe(lunch.length);
+  expect(openings(20_824)).toEqual(openings(20_817));
 });
 
 test('a restart fills the gap as if the demo had run throughout, and doubles nothing', async () => {
