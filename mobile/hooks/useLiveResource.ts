@@ -57,7 +57,8 @@ export function useLiveResource<Data>(
     const update = (change: (last: Reading<Data>) => Reading<Data>): void =>
       setReading((last) => (last.key === key ? change(last) : last));
 
-    update((last) => (Math.abs(Date.now() - last.at) > POLL_MS ? awaiting(key, last.data) : last));
+    const isOld = ({ at }: Reading<Data>): boolean => at !== 0 && Math.abs(Date.now() - at) > POLL_MS;
+    update((last) => (isOld(last) ? awaiting(key, last.data) : last));
     if (!online) update((last) => ({ ...last, live: false }));
     const recalled = cache ? keeper.recall<Data>(key) : Promise.resolve(null);
     void recalled.then((data) => update((last) => (last.data || !data ? last : { ...last, data })));

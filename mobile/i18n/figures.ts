@@ -15,7 +15,7 @@ export const figuresText = defineText(
   }),
   (format) => ({
     notLive: 'غير مباشر',
-    notLiveSince: (updated) => `غير مباشر · آخر تحديث ${updated}`,
+    notLiveSince: (updated) => `غير مباشر، آخر تحديث ${updated}`,
     stars: (count) => `${format.number(count)} من ${format.number(5)} نجوم`,
     takings: 'المبيعات',
     allTakings: 'إجمالي المبيعات',

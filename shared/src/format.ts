@@ -33,6 +33,8 @@ export interface Format extends Locale {
   dateRange(from: Day, to: Day, withYear?: boolean): string;
   /** "A, B and C" */
   list(names: readonly string[]): string;
+  /** "A · B", leaving out empty ones. Arabic takes a comma, since beside its digits a dot reads as a zero. */
+  phrases(...phrases: (string | null | undefined | false)[]): string;
 }
 
 function grouped(fixed: string): string {
@@ -71,6 +73,7 @@ export function createFormat(locale: Locale): Format {
       const spansYears = withYear && date(from, 'YYYY') !== date(to, 'YYYY');
       return `${date(from, spansYears ? 'D MMMM YYYY' : 'D MMMM')} – ${last}`;
     },
+    phrases: (...phrases) => phrases.filter(Boolean).join(arabic ? '، ' : ' · '),
     list(names) {
       if (arabic) return names.join(' و');
       return names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;

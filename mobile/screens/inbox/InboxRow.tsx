@@ -28,7 +28,7 @@ export function InboxRow({ item, onPress }: { item: InboxItem; onPress: () => vo
           {item.title}
         </Text>
         <Text variant="caption" ink="secondary">
-          {[text.kinds[item.kind], item.branchName].filter(Boolean).join(' · ')}
+          {format.phrases(text.kinds[item.kind], item.branchName)}
         </Text>
         <Text variant="caption" ink="secondary">
           {raisedAt(item, format, 'ddd D MMM')}

@@ -20,9 +20,7 @@ export const KIND_LOOKS: Record<InboxKind, { name: IconName; accent: Accent }> =
 /** When an item was raised, on the company's clock and not the phone's. */
 export function raisedAt(item: InboxItem, format: Format, datePattern: string): string {
   const { day, minute } = wallClockAt(item.createdAt, item.utcOffset);
-  // Beside Arabic-Indic digits, a middle dot reads as a zero.
-  const separator = format.language === 'ar' ? '، ' : ' · ';
-  return format.date(day, datePattern) + separator + format.time(minute);
+  return format.phrases(format.date(day, datePattern), format.time(minute));
 }
 
 /** Being read and being handled are never undone, so a reply that was slow or cached cannot take them back. */

@@ -70,12 +70,16 @@ function storedParts(sale: Sale, idOf: LabelId): string {
   if (sale.orderType !== undefined)
     parts.push([DIMENSION.orderType, idOf('orderType', sale.orderType), sale.total, 0]);
   if (app) parts.push([DIMENSION.deliveryApp, app, sale.total, 0]);
-  if (sale.commission !== undefined) parts.push([DIMENSION.commission, app, sale.commission, 0]);
+  // Tills differ on which of a refund's figures they make negative. Either way it hands them all back.
+  const handedBack = (value: number): number => (sale.total < 0 ? 0 - Math.abs(value) : value);
+  if (sale.commission !== undefined) parts.push([DIMENSION.commission, app, handedBack(sale.commission), 0]);
   if (sale.loyalty !== undefined) parts.push([DIMENSION.loyalty, Number(sale.loyalty), sale.total, 0]);
-  for (const { item, quantity, amount } of sale.lines ?? []) {
-    // Tills differ on whether a refunded line's quantity is negative. Either way it is units handed back.
-    const units = sale.total < 0 && amount < 0 ? -Math.abs(quantity) : quantity;
-    parts.push([DIMENSION.item, idOf('item', item), amount, Math.round(units * QUANTITY_SCALE)]);
+  const lines = sale.lines ?? [];
+  const unsigned = lines.every(({ amount }) => amount >= 0);
+  for (const line of lines) {
+    const amount = unsigned ? handedBack(line.amount) : line.amount;
+    const units = unsigned || amount < 0 ? handedBack(line.quantity) : line.quantity;
+    parts.push([DIMENSION.item, idOf('item', line.item), amount, Math.round(units * QUANTITY_SCALE)]);
   }
   // In a fixed order, a sale whose lines are listed another way round is still the same sale.
   return JSON.stringify(parts.sort((a, b) => a[0] - b[0] || a[1] - b[1] || a[2] - b[2] || a[3] - b[3]));

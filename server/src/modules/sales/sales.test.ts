@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { ok } from '@test/client';
 import { startCompany } from '@test/company';
 
@@ -79,4 +80,39 @@ test('a bad record is named, and nothing of its batch is stored', async () => {
   }
   expect((await post(...Array(1001).fill(SALE))).data.message).toContain('1000');
   expect(await branches()).toEqual([]);
+});
+
+test.each([
+  [3, 15, 3],
+  [3, -15, -3],
+  [-3, -15, -3],
+])(
+  'a refund hands back its line of %d for %d and its commission of %d',
+  async (quantity, amount, commission) => {
+    const sale = (total, line, kept) => ({
+      ...SALE,
+      total,
+      lines: [{ item: 'Chai', ...line }],
+      deliveryApp: 'App',
+      commission: kept,
+    });
+    await company.sell([
+      sale(25, { quantity: 5, amount: 25 }, 5),
+      sale(-15, { quantity, amount }, commission),
+    ]);
+    expect((await company.tile('top_seller')).detail.rows).toMatchObject([
+      { value: 2, caption: 'QAR 10.00' },
+    ]);
+    expect((await company.tile('delivery_platforms')).value).toBe(2);
+  },
+);
+
+test('names of 5,000 characters are kept whole, and still match whatever their case', async () => {
+  const name = randomBytes(3750).toString('base64');
+  const sale = (spelling) => ({ ...SALE, branch: spelling, brand: spelling, orderType: spelling });
+  expect(await company.sell([sale(name), sale(name.toUpperCase())])).toMatchObject({
+    added: 1,
+    unchanged: 1,
+  });
+  expect(await branches()).toEqual([name]);
 });

@@ -10,7 +10,6 @@ import type { Window } from '@/modules/comparison/windows';
 import type { Compared, Figures } from '@/modules/figures/figures';
 import { COMPLAINT_STARS, countInScope, listInScope } from '@/modules/inbox/inbox-reads';
 import { momentOf } from '@/time/wall-clock';
-import { inLine } from './page-parts';
 import { sharesText } from './shares';
 import type { TileDefinition } from './tile';
 
@@ -66,7 +65,7 @@ export function reviewRow({ format, wording, company }: Figures, item: InboxItem
     share: null,
     display: complaintsText(format).stars(stars),
     text: item.review?.text || item.body || item.title,
-    caption: inLine(format, item.review?.channel, when),
+    caption: format.phrases(item.review?.channel, when),
   };
 }
 

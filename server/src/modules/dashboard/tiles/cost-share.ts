@@ -1,7 +1,7 @@
 import { toRiyals, type DetailRow, type Format } from '@owner-dashboard/shared';
 import type { Compared } from '@/modules/figures/figures';
 import { costsText } from './costs.text';
-import { amountRow, inLine, money, unrecordedRow } from './page-parts';
+import { amountRow, money, unrecordedRow } from './page-parts';
 import { answerOn, sharesText } from './shares';
 import {
   lastMonthSection,
@@ -16,8 +16,7 @@ import type { TileAnswer, TileDefinition } from './tile';
 /** A caption, followed by "2 of 3 branches" when the figure leaves some out. */
 function qualified(format: Format, caption: string, { active, uncovered }: Spending): string {
   if (uncovered.length === 0) return caption;
-  return inLine(
-    format,
+  return format.phrases(
     caption,
     costsText(format).someBranches(active.length - uncovered.length, active.length),
   );

@@ -2,7 +2,7 @@ import { defineText, toRiyals, type DetailRow, type Dirhams } from '@owner-dashb
 import type { Slice } from '@/modules/figures/breakdowns';
 import type { Compared, Figures } from '@/modules/figures/figures';
 import { costsText } from './costs.text';
-import { amountRow, inLine, money, unrecordedRow } from './page-parts';
+import { amountRow, money, unrecordedRow } from './page-parts';
 import { answerOn, named, shareOf, sharesText, totalOf } from './shares';
 import { lastMonthSection } from './spending';
 import type { TileDefinition } from './tile';
@@ -65,7 +65,7 @@ async function platformRows(figures: Figures, month: Compared): Promise<DetailRo
     const sales = text.sales(money(format, app.amount));
     if (!fee) return { ...unrecordedRow(format, app.label), caption: sales };
     const rest = fee.records === app.records ? text.net(money(format, app.amount - fee.amount)) : text.partly;
-    return { ...amountRow(format, app.label, fee.amount, amount ?? 0), caption: inLine(format, sales, rest) };
+    return { ...amountRow(format, app.label, fee.amount, amount ?? 0), caption: format.phrases(sales, rest) };
   });
   const unnamed = feeOf(fees, NO_APP);
   if (unnamed) rows.push(amountRow(format, text.noApp, unnamed.amount, amount ?? 0));

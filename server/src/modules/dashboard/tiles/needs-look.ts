@@ -5,7 +5,7 @@ import { needsALook } from '@/modules/comparison/trading';
 import type { Figures } from '@/modules/figures/figures';
 import { findLastSale } from '@/modules/sales/sales.repository';
 import { momentOf } from '@/time/wall-clock';
-import { amountRow, comparedHeading, inLine, money } from './page-parts';
+import { amountRow, comparedHeading, money } from './page-parts';
 import { calendarNotes } from './takings';
 import type { TileDefinition } from './tile';
 import { todayText } from './today.text';
@@ -19,8 +19,7 @@ async function silentRow(
   const last = await findLastSale(db, branch.id, now);
   const lastSale =
     last &&
-    inLine(
-      format,
+    format.phrases(
       text.lastSale(wording.moment(last)),
       text.arrived(wording.moment(momentOf(last.received_at, company.timeZone))),
     );

@@ -18,20 +18,13 @@ export const partsText = defineText(
     soFar: (when: string) => `${when}, so far`,
     noRecords: 'No sales recorded',
     notRecorded: 'Not recorded',
-    separator: ' · ',
   }),
   () => ({
     soFar: (when) => `${when}، حتى الآن`,
     noRecords: 'لا مبيعات مسجّلة',
     notRecorded: 'غير مسجّل',
-    // Beside Arabic-Indic digits a middle dot reads as a zero.
-    separator: '، ',
   }),
 );
-
-/** The phrases that are there, on one line. */
-export const inLine = (format: Format, ...phrases: (string | undefined)[]): string =>
-  phrases.filter(Boolean).join(partsText(format).separator);
 
 export const money = (format: Format, dirhams: Dirhams): string => format.money(toRiyals(dirhams));
 
