@@ -74,7 +74,7 @@ test.each([
     for (const period of followsPeriod ? PERIODS : ['today']) {
       const answer = await ask(`${question} ${name} ${followsPeriod ? WORDS[period] : ''}`);
       expect(answer.understood?.scope).toBe(scope);
-      expect(answer.text).toContain(name || 'All branches');
+      expect(answer.text).toContain(name || 'for all branches');
       expect(answer.cards[0].value).toBe((await company.tile(id, period, scope)).value);
     }
   }
@@ -99,13 +99,33 @@ test('a question back is answered by the next turn', async () => {
 });
 
 test('rankings and named rows give the part that was asked for', async () => {
-  expect((await ask('worst branch')).text).toContain('\nLusail, QAR 100.00');
+  const worst = await ask('worst branch');
+  expect(worst.text).toContain(': Lusail, QAR 100.00');
+  expect(worst.cards).toMatchObject([{ headline: 'Lusail', caption: 'QAR 100.00', value: 100 }]);
+  expect(worst.cards[0].detail.comparison).toBeUndefined();
+  expect((await ask('best branch')).cards).toMatchObject([
+    { headline: 'West Bay (Dune Burger)', value: 200 },
+  ]);
   expect((await ask('how much cash')).text).toContain(': Cash, QAR 100.00');
 });
 
 test('an unfair comparison gives its reason, and a month before the records is refused', async () => {
   expect((await ask('sales last month')).text).toMatch(/No fair comparison\.\n.*same number of days/);
   expect(await ask('sales in March')).toMatchObject({ text: REFUSAL, cards: [], understood: null });
+});
+
+test.each(['complaints', 'top seller last month', 'how much cash last month', 'loyalty sales last month'])(
+  '"%s" does not speak of a comparison that it never makes',
+  async (question) => {
+    const answer = await ask(question);
+    expect(answer.understood).not.toBeNull();
+    expect(answer.text).not.toContain('No fair comparison');
+  },
+);
+
+test('a caption in words is read as its own sentence, and a figure runs on', async () => {
+  expect((await ask('who is silent')).text).toContain(': Nothing unusual. No branch has gone quiet.');
+  expect((await ask('loyalty sales')).text).toContain(': 22.2% of takings, QAR 100.00.');
 });
 
 test.each(['any complaints?', 'reviews', 'what needs attention', 'في شكاوى؟'])(

@@ -35,6 +35,7 @@ export function contextOf(
 ): Context {
   let context: Context = {
     query: { topic: 'takings', scope: knownScope(home.scope, setting) ?? 'all', period: home.period },
+    opening: true,
   };
   for (const turn of turns) {
     const query = turn.role === 'assistant' && queryOf(turn, context.query, setting);

@@ -1,8 +1,10 @@
 import type { DetailRow, TilePage } from '@owner-dashboard/shared';
 import { isClosedBy } from '@/modules/comparison/branch-facts';
+import { comparisonText } from '@/modules/comparison/comparison.text';
 import { needsALook } from '@/modules/comparison/trading';
 import type { PeriodChoice } from '@/modules/comparison/windows';
 import { tilePage } from '@/modules/dashboard/tiles.service';
+import { sharesText } from '@/modules/dashboard/tiles/shares';
 import type { Figures } from '@/modules/figures/figures';
 import { has, read } from '../understanding/marks';
 import { NameBook } from '../understanding/names';
@@ -11,13 +13,15 @@ import { APPS, METHODS, ORDER_TYPES } from '../vocabulary/concepts';
 import type { Topic } from '../vocabulary/topics';
 import { answersText } from './answers.text';
 import { inboxAnswer, REVIEWS_READ, reviewsAnswer } from './inbox-answers';
-import { heading, rowLine, rowLines, verdictLines, type Answer } from './sentences';
+import { heading, rowLine, rowLines, runOn, verdictLines, type Answer } from './sentences';
 
 const ROWS_READ = 12;
 const RUNNERS_UP = 4;
 const NO_NAMES = new NameBook([]);
 /** Their rows are the answer, and no headline sums them up. */
 const SPLITS: readonly Topic[] = ['payment', 'order_types'];
+/** Their headline is a bare percentage, which the card's title explains and a voice does not. */
+const SHARES: readonly Topic[] = ['food_cost', 'loyalty'];
 const READ_OUT: readonly Topic[] = [
   'delivery_apps',
   'delivery_platforms',
@@ -28,6 +32,30 @@ const READ_OUT: readonly Topic[] = [
 
 const rowsOf = (page: TilePage): DetailRow[] => page.detail.rows ?? [];
 
+/** A card that leads with the chosen rows. The whole scope's chart and comparison would read as theirs, so they go. */
+function rankCard(
+  { wording }: Figures,
+  page: TilePage,
+  title: string,
+  rows: DetailRow[],
+  chosen: DetailRow[],
+): TilePage {
+  const { windowLabel, rowsTitle, notes } = page.detail;
+  const [first] = chosen;
+  const comparison = chosen.length === 1 ? first?.comparison : undefined;
+  return {
+    ...page,
+    title,
+    headline: wording.names(chosen.map(({ label }) => label)),
+    caption: first?.display ?? '',
+    value: first?.value ?? null,
+    comparable: comparison?.comparable ?? false,
+    changePercent: null,
+    likeForLike: null,
+    detail: { windowLabel, rowsTitle, rows, notes },
+  };
+}
+
 /** The leading or trailing row with any that tie with it, or every row. */
 function ranked(figures: Figures, page: TilePage, { topic, focus, period }: Query): Answer {
   const text = answersText(figures.format);
@@ -35,12 +63,15 @@ function ranked(figures: Figures, page: TilePage, { topic, focus, period }: Quer
   const rows = rank === 'worst' ? [...rowsOf(page)].reverse() : rowsOf(page);
   const title = topic === 'brands' ? text.lowestBrand : text.ranks[rank];
   const top = heading(figures, title, page.detail.windowLabel, period);
-  const cards = [{ ...page, detail: { ...page.detail, rows } }];
-  if (rows.every(({ value }) => !value)) return { lines: [`${top}: ${text.noSales}`], cards };
+  if (rows.every(({ value }) => !value)) return { lines: [`${top}: ${text.noSales}`], cards: [page] };
   const chosen = rank === 'each' ? rows : rows.filter(({ value }) => value === rows[0]?.value);
   const whole = page.detail.comparison;
   const reason = whole?.reason === 'records_incomplete' || rank === 'each' ? whole : chosen[0]?.comparison;
-  return { lines: [top, ...rowLines(figures, chosen, ROWS_READ), reason?.reasonText ?? ''], cards };
+  const [first, ...rest] = rowLines(figures, chosen, ROWS_READ);
+  return {
+    lines: [`${top}: ${first}`, ...rest, reason?.reasonText ?? ''],
+    cards: [rank === 'each' ? page : rankCard(figures, page, title, rows, chosen)],
+  };
 }
 
 /** What a tile's page says, after its heading. */
@@ -54,8 +85,13 @@ function tileLines(figures: Figures, page: TilePage, { topic, focus = '' }: Quer
       : '';
     return [figures.format.money(comparison.takings), ...verdictLines(comparison), like];
   }
-  const unfair = comparison && !comparison.comparable ? verdictLines(comparison) : [];
-  const summary = [page.headline, page.caption].filter(Boolean).join(' · ').replaceAll(' · ', text.comma);
+  // These answers compare nothing, but missing sales still leave their figures short.
+  const explains = comparison?.reason === 'records_incomplete' || topic === 'brands';
+  const { noFairComparison } = comparisonText(figures.format);
+  const isShare =
+    SHARES.includes(topic) && page.value !== null && page.headline === figures.format.percent(page.value);
+  const lead = isShare ? sharesText(figures.format).ofTakings(page.value ?? 0) : page.headline;
+  const summary = runOn(figures, lead, page.caption);
   const asked = [...METHODS, ...ORDER_TYPES, ...APPS].filter((kind) => focus.split(' ').includes(kind));
   const named = rows.filter(({ label }) =>
     has(read(label.replace(/^طلبات$/, 'talabat'), NO_NAMES).marks, ...asked),
@@ -70,7 +106,11 @@ function tileLines(figures: Figures, page: TilePage, { topic, focus = '' }: Quer
       return [summary, ...rows.slice(1, 1 + RUNNERS_UP).map((row) => rowLine(figures, row))];
     return READ_OUT.includes(topic) ? [summary, ...rowLines(figures, rows, ROWS_READ)] : [summary];
   };
-  return [...body(), ...notes, ...unfair];
+  return [
+    ...body(),
+    ...notes.filter((note) => !note.startsWith(noFairComparison)),
+    (explains && comparison?.reasonText) || '',
+  ];
 }
 
 /** Open branches with no sale that Needs a look leaves out, as they had none by this time last week either. */
@@ -93,12 +133,12 @@ export async function answerTo(figures: Figures, query: Query, choice: PeriodCho
   const page = await tilePage(figures, topic === 'custom' ? (focus ?? '') : topic, choice);
   if (focus && (topic === 'takings' || topic === 'brands')) return ranked(figures, page, query);
 
-  const top = heading(
-    figures,
-    page.title,
-    page.detail.windowLabel,
-    topic === 'month_by_month' ? undefined : period,
-  );
+  const text = answersText(figures.format);
+  const title = topic === 'vs_previous7' ? text.takings : page.title;
+  const top =
+    topic === 'month_by_month'
+      ? heading(figures, title, text.twelveMonths)
+      : heading(figures, title, page.detail.windowLabel, period);
   const [first, ...rest] = tileLines(figures, page, query);
   const lines = [`${top}: ${first ?? page.headline}`, ...rest];
   if (topic === 'needs_look') lines.push(await unsoldLine(figures));

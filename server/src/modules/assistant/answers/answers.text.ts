@@ -7,6 +7,7 @@ export const answersText = defineText(
     which: (names: string[]) => `Which do you mean: ${names.join(' or ')}?`,
     confirm: (name: string) => `Do you mean ${name}?`,
     comma: ', ',
+    everywhere: 'all branches',
     periods: {
       today: 'today',
       yesterday: 'yesterday',
@@ -17,6 +18,8 @@ export const answersText = defineText(
     about: (title: string, scope: string, when: string) => `${title} for ${scope}, ${when}`,
     ranks: { best: 'Highest branch takings', worst: 'Lowest branch takings', each: 'Takings by branch' },
     lowestBrand: 'Lowest brand takings',
+    takings: 'Takings',
+    twelveMonths: 'the last 12 months',
     noSales: 'No sales',
     notAsked: 'Nothing is recorded under that name',
     more: (count: number) => `And ${f.number(count)} more`,
@@ -42,6 +45,7 @@ export const answersText = defineText(
     which: (names) => `أيها تقصد: ${names.join(' أم ')}؟`,
     confirm: (name) => `هل تقصد ${name}؟`,
     comma: '، ',
+    everywhere: 'كل الفروع',
     periods: {
       today: 'اليوم',
       yesterday: 'أمس',
@@ -52,6 +56,8 @@ export const answersText = defineText(
     about: (title, scope, when) => `${title} في ${scope}، ${when}`,
     ranks: { best: 'أعلى فرع مبيعًا', worst: 'أقل فرع مبيعًا', each: 'المبيعات حسب الفرع' },
     lowestBrand: 'أقل علامة مبيعًا',
+    takings: 'المبيعات',
+    twelveMonths: `آخر ${f.number(12)} شهرًا`,
     noSales: 'لا مبيعات',
     notAsked: 'لا شيء مسجّل بهذا الاسم',
     more: (count) => `وعدد الباقي ${f.number(count)}`,

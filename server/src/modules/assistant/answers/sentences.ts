@@ -17,7 +17,11 @@ export function heading(
 ): string {
   const text = answersText(format);
   const named = PERIODS.find((each) => each === period);
-  return text.about(title, scope.label, named ? `${text.periods[named]} (${windowLabel})` : windowLabel);
+  return text.about(
+    title,
+    scope.kind === 'all' ? text.everywhere : scope.label,
+    named ? `${text.periods[named]} (${windowLabel})` : windowLabel,
+  );
 }
 
 export const verdictLines = ({ compareLabel, reasonText }: Comparison): string[] => [
@@ -25,12 +29,20 @@ export const verdictLines = ({ compareLabel, reasonText }: Comparison): string[]
   reasonText ?? '',
 ];
 
-export function rowLine(
-  { format }: Figures,
-  { label, display, caption, comparison, text }: DetailRow,
-): string {
-  const parts = [label, display, caption, comparison?.changeLabel].filter(Boolean).join(' · ');
-  return parts.replace(/ · |\n/g, answersText(format).comma) + (text ? `: ${text}` : '');
+const FIGURE = /^(QAR|\P{L})/u;
+
+/** A card's captions after its lead. A figure runs on after a comma, and words begin a new sentence. */
+export function runOn({ format }: Figures, lead: string, ...captions: (string | undefined)[]): string {
+  const { comma } = answersText(format);
+  const parts = captions.flatMap((caption) => (caption ? caption.split('\n') : []));
+  const said = parts.map((part) => (FIGURE.test(part) ? comma : '. ') + part);
+  return (lead + said.join('')).replaceAll(' · ', comma);
+}
+
+/** The phone finds a review in the text by the colon before it. */
+export function rowLine(figures: Figures, { label, display, caption, comparison, text }: DetailRow): string {
+  const lead = [label, display, text && caption].filter(Boolean).join(' · ');
+  return text ? `${runOn(figures, lead)}: ${text}` : runOn(figures, lead, caption, comparison?.changeLabel);
 }
 
 /** The first `limit` rows, saying so when there are more. */

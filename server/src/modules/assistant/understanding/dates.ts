@@ -60,8 +60,8 @@ const SHAPES: [string, (slots: Slots, today: Day) => Dated | null][] = [
   [`monthUnit number ${YEAR}`, wholeMonth],
   ['number dayUnit ago', ({ number }, today) => ({ day: today - (number?.value ?? 0) })],
   ['ago number dayUnit', ({ number }, today) => ({ day: today - (number?.value ?? 0) })],
-  ['dayUnit number', oneDay],
-  ['weekday ordinal', oneDay],
+  ['dayUnit number|ordinal', oneDay],
+  ['weekday dayUnit? ordinal', oneDay],
   ['last? dayUnit? weekday last?', byWeekday],
 ];
 

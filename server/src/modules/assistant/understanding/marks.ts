@@ -34,7 +34,8 @@ function languageOf(words: readonly string[], nameWords: readonly string[]): Lan
 
 /** Turns every word of a question into a mark, longest phrase first, and drops the filler. */
 export function read(text: string, names: NameBook): Reading {
-  const words = wordsOf(text);
+  // Anywhere but at the start, these greetings are parts of a day.
+  const words = wordsOf(text.replace(/^\s*(morning|afternoon|evening)\b(?=\s*[,.!]|\s+(what|how|any))/i, ''));
   const keys = keysOf(words);
   const nameAt = names.finderIn(words);
   const marks: Mark[] = [];
@@ -47,6 +48,9 @@ export function read(text: string, names: NameBook): Reading {
     const found: NameMatch | null = lost ? null : nameAt(at);
     const name: NameMatch | null = found && found.length >= (phrase?.length ?? 0) ? found : null;
     const length = name?.length ?? phrase?.length ?? 1;
+    // "On the 3rd" is a date, where a bare "3rd" may be a rank.
+    if (/^on the \d\d?(st|nd|rd|th)$/.test(words.slice(Math.max(at - 2, 0), at + 1).join(' ')))
+      marks.push({ kind: 'dayUnit' });
     if (name && word.startsWith('و')) marks.push({ kind: 'and' });
     marks.push(...(name ? [{ kind: 'name' as const, name }] : (phrase?.meanings ?? [markOfDigits(word)])));
     lost ||= marks.at(-1)?.kind === 'unknown';

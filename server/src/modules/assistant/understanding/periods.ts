@@ -68,7 +68,12 @@ export interface PeriodReading {
 }
 
 /** Takes the period out of a question. Null when it has two, or one that cannot be served. */
-export function takePeriod(marks: readonly Mark[], context: string, today: Day): PeriodReading | null {
+export function takePeriod(
+  marks: readonly Mark[],
+  context: string,
+  today: Day,
+  opening: boolean,
+): PeriodReading | null {
   const rest: Mark[] = [];
   const [subjects, baselines] = [new Set<string>(), new Set<string>()];
   for (let at = 0; at < marks.length;) {
@@ -96,7 +101,10 @@ export function takePeriod(marks: readonly Mark[], context: string, today: Day):
   let [period] = subjects;
   if (has(marks, 'now')) period ??= 'today';
   if (baseline) {
-    const choices = period ? [period] : [context, 'last7', 'today', 'month', 'year'];
+    // With nothing said before it, "better than last week" is about the week, not about Home's day.
+    const choices = period
+      ? [period]
+      : [opening ? 'last7' : context, 'last7', context, 'today', 'month', 'year'];
     period = choices.find((key) => isComparedWith(key, baseline, today));
     if (!period) return null;
     rest.push({ kind: 'trend' });

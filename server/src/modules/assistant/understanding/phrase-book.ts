@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import { arabic } from '../vocabulary/arabic';
 import type { Concept, Counted, Vocabulary } from '../vocabulary/concepts';
 import { english } from '../vocabulary/english';
+import { formsOf, withoutEnding } from './inflections';
 import { isSlip } from './slips';
 import { stemsOf, withoutAnd, wordsOf } from './words';
 
@@ -16,6 +18,7 @@ interface Node {
 
 const root: Node = { next: new Map() };
 const knownWords = new Set<string>();
+const clashes = new Set<string>();
 
 function keyOf(written: string): string {
   const word = wordsOf(written.replace('=', '')).join('');
@@ -33,18 +36,22 @@ function learn(phrases: string, meanings: Meaning[]): void {
   for (const phrase of phrases.split(',')) {
     let ends = [root];
     for (const slot of phrase.split(/\s+/).filter(Boolean)) {
-      const keys = slot.replace('?', '').split('|').map(keyOf);
+      const keys = slot
+        .replace('?', '')
+        .split('|')
+        .flatMap((word) => (word.endsWith('~') ? formsOf(word.slice(0, -1)) : word))
+        .map(keyOf);
       const after = ends.flatMap((node) => keys.map((key) => childOf(node, key)));
       ends = slot.endsWith('?') ? [...ends, ...after] : after;
     }
     for (const end of ends.filter((node) => node !== root)) {
-      if (end.meanings && end.meanings !== meanings) throw new Error(`"${phrase.trim()}" has two meanings.`);
+      if (end.meanings && !isDeepStrictEqual(end.meanings, meanings)) clashes.add(phrase.trim());
       end.meanings = meanings;
     }
   }
 }
 
-function learnAll({ phrases, compounds, counted }: Vocabulary): void {
+function learnAll({ phrases = {}, compounds = [], counted = {} }: Vocabulary): void {
   for (const [kind, list] of Object.entries(phrases)) learn(list, [{ kind: kind as Concept }]);
   for (const [kinds, list] of compounds)
     learn(
@@ -56,14 +63,18 @@ function learnAll({ phrases, compounds, counted }: Vocabulary): void {
   }
 }
 
-[english, arabic].forEach(learnAll);
-const forgiven = wordsOf(`${english.forgiven} ${arabic.forgiven}`);
+const vocabularies = [...english, ...arabic];
+vocabularies.forEach(learnAll);
+if (clashes.size > 0) throw new Error(`These phrases have two meanings:\n${[...clashes].join('\n')}`);
+const forgiven = wordsOf(vocabularies.map((each) => each.forgiven ?? '').join(' '));
 
 export const isKnown = (word: string): boolean => stemsOf(word).some((stem) => knownWords.has(stem));
 
-/** The one word that an unknown word is a slip for, or else the word itself. */
+/** The known word that an unknown one is a form of or a slip for, or else the word itself. */
 function respelled(word: string): string {
   if (isKnown(word)) return word;
+  const stem = withoutEnding(word).find(isKnown);
+  if (stem) return stem;
   const meant = forgiven.filter((each) => withoutAnd(word).some((typed) => isSlip(typed, each)));
   const [first = word] = meant;
   return meant.every((each) => each.includes(first)) ? first : word;

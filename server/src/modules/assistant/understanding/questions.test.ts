@@ -3,6 +3,7 @@ import { parseDay } from '@/time/calendar';
 import { contextOf } from '../conversation';
 import { arabic } from '../vocabulary/arabic';
 import { english } from '../vocabulary/english';
+import everyday from './everyday-questions.json';
 import { NameBook } from './names';
 import { choiceOf } from './periods';
 import { understand } from './understand';
@@ -150,9 +151,13 @@ const ARABIC = {
     | رواتب الشهر الماضي | كيف الجو اليوم | كم نبيع باليوم | كم باع أحمد | توقعات بكرة | كم طلبات اليوم | مبيعات رمضان | مبيعات من الأحد`,
 };
 
-const TABLE = [ENGLISH, ARABIC].flatMap((table) =>
+// `everyday` is model-labelled too: idiom, trade slang and dictation, in both languages.
+const TABLE = [ENGLISH, ARABIC, everyday].flatMap((table) =>
   Object.entries(table).flatMap(([reading, questions]) =>
-    questions.split('|').map((question) => [question.trim(), reading]),
+    (Array.isArray(questions) ? questions : questions.split('|')).map((question) => [
+      question.trim(),
+      reading,
+    ]),
   ),
 );
 

@@ -14,6 +14,8 @@ export interface Query extends Asked {
 /** What the conversation has settled, and the scopes of a question back that waits for its reply. */
 export interface Context {
   query: Query;
+  /** True until a question is understood, while the query is only what Home shows. */
+  opening?: boolean;
   waiting?: { query: Query; options: ScopeKey[] } | undefined;
 }
 
@@ -42,21 +44,28 @@ function picked(all: readonly Mark[], options: ScopeKey[], names: NameBook): Sco
   return fitting.length === 1 ? fitting[0] : undefined;
 }
 
-function interpret(all: readonly Mark[], earlier: Query, today: Day): Outcome {
+function interpret(all: readonly Mark[], earlier: Query, today: Day, opening: boolean): Outcome {
   const marks = without(all, 'yes').filter(
     ({ kind }, at) => kind !== 'whatOrNot' || at > (all[0]?.kind === 'and' ? 1 : 0),
   );
   if (without(marks, 'and', 'from', 'which').length === 0) return REFUSE;
-  const when = takePeriod(marks, earlier.period, today);
+  const when = takePeriod(marks, earlier.period, today, opening);
   const where = when && takeScope(when.rest, earlier.scope);
   if (!when || !where) return REFUSE;
-  const rest = without(where.rest, 'and');
+  // In "the best day yesterday", the word "day" only repeats the period.
+  const rest = without(
+    where.rest,
+    'and',
+    ...(when.period === 'today' || when.period === 'yesterday' ? ['dayUnit' as const] : []),
+  );
   const asked = topicOf(rest, earlier);
   // Part of a brand's name beside "sold" is more likely something on its menu.
   if (!asked || (where.unsure && where.options.length === 1 && has(rest, 'sell'))) return REFUSE;
 
   let { topic } = asked;
-  const focus = where.cardId ?? asked.focus;
+  const summed =
+    asked.focus === 'each' && has(marks, 'overall', 'total') && !has(rest, 'each', 'which', 'best');
+  const focus = where.cardId ?? (summed ? undefined : asked.focus);
   const own = OWN_WINDOW[topic];
   if (when.period && !(own?.some((period) => period === when.period) ?? when.period !== 'twelveMonths'))
     return REFUSE;
@@ -84,13 +93,18 @@ function interpret(all: readonly Mark[], earlier: Query, today: Day): Outcome {
 /** A question as a topic, a scope and a period. Unless every word is accounted for, it is refused. */
 export function understand(
   text: string,
-  { query, waiting }: Context,
+  { query, waiting, opening = false }: Context,
   { names, today }: Setting,
 ): Outcome & { language: Language | null } {
   const { marks, language } = read(text, names);
   const scope = waiting && picked(marks, waiting.options, names);
   if (scope) return { kind: 'answer', query: { ...waiting.query, scope }, language };
-  const outcome = interpret(marks, waiting ? { ...waiting.query, scope: query.scope } : query, today);
+  const outcome = interpret(
+    marks,
+    waiting ? { ...waiting.query, scope: query.scope } : query,
+    today,
+    opening,
+  );
   // A follow-up that leaves the question back unanswered has still not said which scope it means.
   const stillOpen =
     waiting &&

@@ -42,11 +42,13 @@ export const isArabic = (word: string): boolean => /\p{sc=Arabic}/u.test(word);
 const PREFIXES: readonly [joined: string, leaves: string][] = [
   ['بال', 'ال'],
   ['فال', 'ال'],
+  ['عال', 'ال'],
   ['لل', 'ال'],
   ['لل', 'الل'],
   ['ال', ''],
   ['بال', ''],
   ['فال', ''],
+  ['عال', ''],
   ['لل', ''],
   ['ب', ''],
   ['ل', ''],

@@ -9,6 +9,7 @@ export type Subject =
   | ('sales' | 'money' | 'sell' | 'trend' | 'share' | 'total' | 'monthSoFar')
   | ('status' | 'howMuch' | 'howMany' | 'which' | 'who' | 'when' | 'where' | 'latest')
   | ('best' | 'worst' | 'each' | 'busy' | 'open' | 'silent' | 'attention')
+  | ('crowded' | 'more' | 'usual' | 'not' | 'till' | 'last')
   | ('branch' | 'brand' | 'item' | 'hour' | 'dayUnit' | 'monthUnit' | 'guests' | 'staff' | 'food' | 'orders')
   | ('payment' | 'pay' | 'orderType' | 'apps' | 'commission' | 'loyalty' | 'cost' | 'keep' | 'profit')
   | ('payroll' | 'reviews' | 'complaints' | 'inbox' | 'versus' | 'customCard')
@@ -17,7 +18,7 @@ export type Subject =
 type PeriodWord =
   | ('today' | 'yesterday' | 'last7' | 'thisMonth' | 'thisYear' | 'twelveMonths')
   | ('lastWeek' | 'lastMonth' | 'lastYear' | 'twoDaysAgo' | 'twoMonthsAgo' | 'weekAgo')
-  | ('sameDayLastWeek' | 'dayBefore' | 'monthBefore' | 'now' | 'soFar' | 'last' | 'ago' | 'from');
+  | ('sameDayLastWeek' | 'dayBefore' | 'monthBefore' | 'now' | 'soFar' | 'ago' | 'from');
 
 /** `everywhere` is the whole company; `overall` is too, unless a name is given; `there` points back at one. */
 type ScopeWord = 'everywhere' | 'overall' | 'there';
@@ -35,16 +36,17 @@ export type Concept = Subject | PeriodWord | ScopeWord | Grammar;
 
 /**
  * Phrases are separated by commas. In a phrase, `a|b` is either word, a trailing `?` makes a word optional,
+ * a trailing `~` stands for all of a verb's regular forms,
  * and a leading `=` stops an Arabic word from matching with an article or a preposition joined to it.
  */
 type Phrases = string;
 
 export interface Vocabulary {
-  phrases: Partial<Record<Concept, Phrases>>;
+  phrases?: Partial<Record<Concept, Phrases>>;
   /** Phrases that say several things at once. */
-  compounds: [Concept[], Phrases][];
+  compounds?: [Concept[], Phrases][];
   /** Each list's place is its value. */
-  counted: Partial<Record<Counted, Phrases[]>>;
+  counted?: Partial<Record<Counted, Phrases[]>>;
   /** The only words whose misspellings are put right, since a slip from most words is another word. */
-  forgiven: string;
+  forgiven?: string;
 }

@@ -1,38 +1,13 @@
-import type { Vocabulary } from './concepts';
+import type { Vocabulary } from '../concepts';
 
-const WEEKDAYS = 'sunday|monday|tuesday|wednesday|thursday|friday|saturday';
-const NOT = 'not|hasnt|havent|isnt|arent|didnt|no|zero|without|yet';
 const GUESTS = 'guests|customers|people|diners|clients|guest|customer|anyone|anybody|they';
 const ALL = 'all|both';
 const PLACES = 'branches|outlets|locations|stores|shops|restaurants|sites|brands';
 const LEVEL = 'up|down|ahead|behind';
 
-export const english: Vocabulary = {
+/** The plain words for each subject. */
+export const subjects: Vocabulary = {
   phrases: {
-    filler: `a, an, the, is, are, was, were, be, been, am, do, does, did, has, have, had, having, get, got, gotten,
-      getting, i, im, id, ive, me, my, we, weve, us, our, ours, you, u, your, it, its, they, them, their, this, that,
-      these, those, there, here, of, in, at, on, for, to, with, about, through, thru, via, using, use, used, over,
-      during, across, within, as, into, what, whats, wat, any, anything, something, some, anyone, anybody, someone,
-      please, pls, plz, kindly, thanks, thank, thx, cheers, hi, hello, hey, salam, salaam, assalamu alaikum, dear,
-      good morning|afternoon|evening, ok, okay, alright, right, well, so, then, just, also, too, again, instead,
-      actually, really, exactly, roughly, quick, quickly, um, uh, hmm, oh, sorry, great, nice, cool, perfect, but,
-      mate, boss, bro, buddy, habibi, yalla, assistant, can|could|would|will you|u, can|could|may i, let me|us, lets,
-      i|id would? like|love, want, wanna, i need, tell, show, give, see, know, check, read, list, display, view, find,
-      look at, take|have a look at, pull|bring up, read out|aloud, find out, out loud, send, remind me, share with me,
-      wondering, wonder, curious, if, whether, mean, meant, question, how about, how are you|u doing?, same,
-      same thing, thing, one, ones, like, exact, amount, value, details, info, information, data, full, already,
-      come|came|coming in?, comes, received, receive, recorded, currently, usually, qar, qr, riyal, riyals, rials,
-      the month of, way, go ahead, as well, by the way, for me, still, all of it, team, on the menu,
-      far, end|ended up, manage|managed to, help me, walk|take|talk me through, fill me in, catch me up, let me know, kind of,
-      sort of, basically, simply, briefly, brief, short, whole, entire, actual, real quick, please tell, mind, telling,
-      showing, shown, says, possible, wanted, need to know, asking, ask, sir, yo, ah, er, anyway, right then, got it, wow`,
-    refused: `going to, can|could|would we, up to|until|till, all time, a|per day|week|month|year,
-      this ${WEEKDAYS}, sundays, mondays, tuesdays, wednesdays, thursdays, fridays, saturdays, the? past month,
-      the last month, what if, if we, how to, how do|can i|we, take|took out|off, make up, how much is a|an,
-      this one, number one? of? days, so much, sales tax, make it, get to, one day, one branch, one item, to open|close|sell|make|buy|pay`,
-    and: 'and, or, n',
-    yes: 'yes, yeah, yep, yup, correct, sure',
-
     sales: `sales, sale, salez, sails, net sales, numbers, figures, figure, results, result, business, trade,
       performance, summary, report, recap, overview, snapshot, update, stats, status, number,
       rundown, run down, roundup, picture, situation, score, tally, summarise, summarize, sum up, trading figures`,
@@ -57,7 +32,8 @@ export const english: Vocabulary = {
       dropping, fall, fell, falling, rise, rose, rising, improve, improved, improving, trend, trending, difference,
       more or less, like for like`,
     versus: 'vs, v, versus, against, than, compare|compared|comparing|compares|comparison|relative to|with',
-    share: 'share, percent, percentage, proportion, portion, ratio, rate',
+    share: `share, percent, percentage, proportion, portion, ratio, rate,
+      part, chunk, fraction, piece, pct`,
     best: `best, top, highest, most, biggest, strongest, leading, lead, leads, leader, led, winning, winner, won, popular,
       favourite, favorite, favourites, favorites, number one|1, no 1, largest, star, in the lead, on top, mostly, prefer,
       preferred, common`,
@@ -65,10 +41,9 @@ export const english: Vocabulary = {
       trailing, underperforming, least busy, doing badly|poorly`,
     each: `by, per, each, every, breakdown, split, mix, break|broken down, wise, rank, ranking, ranked, rankings,
       league table, leaderboard, between`,
-    busy: 'busiest, peak, peaks, rush, busy, crowded',
+    busy: 'busiest, peak, peaks, rush',
     open: 'open, opened, trading, active, operating, running, live, working, started, up and running, open for business',
-    silent: `silent, quiet, gone quiet|silent, inactive, idle, offline, dead, closed, shut, stopped selling|trading,
-      ${NOT} any|a|made|had|to? any|a? sold|sell|selling|sales|sale|trading|open|opened, sold nothing, nothing sold`,
+    silent: `silent, quiet, gone quiet|silent, inactive, idle, offline, dead, closed, shut, stopped selling|trading`,
     attention: `attention, need|needs|needing|require|requires my|our|your? attention, need|needs|needing a look,
       need|needs me, need|needs looking at, wrong, problem, problems, issue, issues, unusual, urgent, trouble, concern,
       concerns, red flags, worry, worried, worrying, should i worry|know|check, i should worry|know|check,
@@ -140,31 +115,6 @@ export const english: Vocabulary = {
     overall:
       'overall, altogether, in total, all together, combined, across the board, all, everyone, as a whole',
     there: 'this|that|same branch|outlet|location|store|shop|restaurant|brand',
-
-    today:
-      'today, todays, 2day, tdy, this day, for|of the day, since this? morning|midnight|opening, the day so far',
-    yesterday: 'yesterday, yesterdays, yday, yest, ystrdy, all day yesterday',
-    last7: `this|the|current|past week|weeks, the? last|past 7|seven days|day, 7|seven days|day, weekly, the last week,
-      week so far, last 7d, 7d`,
-    thisMonth: 'this|the|current month|months, since the? start|beginning of the|this month',
-    thisYear: `this|the|current year|years, the? year to date, ytd, year so far, annual, yearly,
-      since the? start|beginning of the|this year`,
-    twelveMonths: 'the? last|past 12|twelve months',
-    lastWeek: `last|previous|prior week|weeks, the? previous|prior 7|seven days, the? week before,
-      the? 7|seven days before, the one before, this|same time|point|period last week`,
-    lastMonth: 'last|previous|prior month|months',
-    lastYear: 'last|previous|prior year|years, this|same time|point|period last year',
-    twoDaysAgo: 'the? day before yesterday',
-    twoMonthsAgo: 'the? month before last',
-    weekAgo: 'a|one|1 week ago today?',
-    sameDayLastWeek: 'same|this day last week',
-    dayBefore: 'the? day before that?, the? previous day',
-    monthBefore: 'the? month before that?',
-    now: 'now, right now, at the moment, current, at present',
-    soFar: 'so far, yet, to date, up? to|until|till now, as of now, thus far',
-    last: 'last, past, this past, previous',
-    ago: 'ago, back',
-    from: 'from',
   },
   compounds: [
     [['best', 'sell'], 'bestseller, bestsellers, bestselling, topseller'],
@@ -197,48 +147,10 @@ export const english: Vocabulary = {
     [['best', 'brand'], 'brand is ahead|first'],
     [['everywhere', 'each', 'branch'], 'all branches one by one'],
   ],
-  counted: {
-    weekday: [
-      'sunday, sun',
-      'monday, mon',
-      'tuesday, tue, tues',
-      'wednesday, wed',
-      'thursday, thu, thur, thurs',
-      'friday, fri',
-      'saturday, sat',
-    ],
-    monthName: [
-      'january, jan',
-      'february, feb',
-      'march, mar',
-      'april, apr',
-      'may',
-      'june, jun',
-      'july, jul',
-      'august, aug',
-      'september, sep, sept',
-      'october, oct',
-      'november, nov',
-      'december, dec',
-    ],
-    number: ['', '', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'],
-    ordinal: [
-      '',
-      'first, former',
-      'second',
-      'third',
-      'fourth',
-      'fifth',
-      'sixth',
-      'seventh',
-      'eighth',
-      'ninth',
-      'tenth',
-    ],
-  },
   forgiven: `sales takings revenue turnover today yesterday month branch branches brand brands seller selling busiest
     payment payments delivery takeaway platforms commission loyalty complaints reviews feedback inbox attention payroll
     salaries profit compared highest lowest worst which what much many show please about the how were this last week year
     total best hour cost food doing performance customers monday tuesday wednesday thursday friday saturday sunday
-    january february august september october november december talabat snoonu deliveroo`,
+    january february august september october november december talabat snoonu deliveroo
+      outlet outlets location restaurant restaurants popular weakest strongest ingredients expenses percentage breakdown anything problems customer ratings messages pending comparison business numbers figures`,
 };
