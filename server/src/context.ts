@@ -9,6 +9,8 @@ export interface AppContext {
   clock: Clock;
   logger: Logger;
   dataDir: string;
+  /** Set on PostgreSQL, for a process that has to open the same database. */
+  databaseUrl?: string;
 }
 
 /** A module's routes, by who may call them. `app.ts` puts each behind its guard. */

@@ -4,7 +4,7 @@ import { Refusal } from '@/refusal';
 import { version } from '../../../package.json';
 import { backupCommand } from './backup';
 import { demoCommand } from './demo';
-import { importCommand } from './import';
+import { importCommand, importJobCommand } from './import';
 import { resetPasswordCommand } from './reset-password';
 import { serveCommand } from './serve';
 
@@ -27,6 +27,7 @@ const program = new Command('owner-dashboard')
 for (const command of [demoCommand, serveCommand, importCommand, backupCommand, resetPasswordCommand]) {
   program.addCommand(command());
 }
+program.addCommand(importJobCommand(), { hidden: true });
 program.parseAsync().catch((error: unknown) => {
   console.error(describe(error));
   process.exitCode = 1;

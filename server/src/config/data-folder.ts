@@ -41,7 +41,7 @@ export async function openContext(
   const database = await openDatabase(storage).catch((error: unknown) => {
     throw whyNotOpened(error, storage);
   });
-  return { database, clock, logger: createLogger(), dataDir: storage.dataDir };
+  return { database, clock, logger: createLogger(), dataDir: storage.dataDir, databaseUrl: url };
 }
 
 /** For commands that work on a company, so that a mistyped folder is reported instead of made. */

@@ -2,8 +2,9 @@ import type { Day, Dirhams } from '@owner-dashboard/shared';
 import type { Db } from '@/database/database';
 import { BranchFinder, type BranchName } from '@/modules/company/branch-finder';
 import { requireCompany } from '@/modules/company/company.repository';
+import { foldName } from '@/modules/company/names';
 import { momentOf } from '@/time/wall-clock';
-import { labelIds, type NamedDimension } from './labels';
+import { labelIds, listLabels, type NamedDimension } from './labels';
 import { DIMENSION, QUANTITY_SCALE, type Part } from './parts';
 import type { SaleRow } from './sales.tables';
 
@@ -62,7 +63,9 @@ async function labelsFor(db: Db, sales: readonly Sale[]): Promise<LabelId> {
   return (dimension, name) => ids[dimension].get(name) ?? 0;
 }
 
-function storedParts(sale: Sale, idOf: LabelId): string {
+type SaleContent = Omit<Sale, keyof BranchName>;
+
+function storedParts(sale: SaleContent, idOf: LabelId): string {
   const parts: Part[] = [];
   const app = sale.deliveryApp === undefined ? 0 : idOf('deliveryApp', sale.deliveryApp);
   for (const { method, amount } of sale.payments ?? [])
@@ -108,4 +111,20 @@ export async function toSaleRows(db: Db, sales: readonly Sale[], source: Source)
     });
   }
   return rows;
+}
+
+/** Gives the row that a sale would put in place of a stored one, without making any label. */
+export async function previewSaleRows(db: Db): Promise<(sale: SaleContent, stored: SaleRow) => SaleRow> {
+  const ids = new Map<string, number>();
+  for (const dimension of ['payment', 'orderType', 'deliveryApp', 'item'] as const) {
+    for (const { id, name } of await listLabels(db, dimension)) ids.set(`${dimension} ${foldName(name)}`, id);
+  }
+  const idOf: LabelId = (dimension, name) => ids.get(`${dimension} ${foldName(name)}`) ?? -1;
+  return (sale, stored) => ({
+    ...stored,
+    at: sale.at,
+    total: sale.total,
+    voided: sale.voided ? 1 : 0,
+    parts: storedParts(sale, idOf),
+  });
 }

@@ -43,16 +43,14 @@ export async function storeSales(
   db: Db,
   sales: readonly Sale[],
   source: Source,
-): Promise<{ outcome: Outcome; rows: SaleRow[]; changes: SaleChange[] }> {
+): Promise<{ outcome: Outcome; rows: SaleRow[]; stored: Map<string, SaleRow>; changes: SaleChange[] }> {
   const rows = await toSaleRows(db, sales, source);
-  const plan = planSales(
-    rows,
-    await findSales(
-      db,
-      rows.map(({ key }) => key),
-    ),
+  const stored = await findSales(
+    db,
+    rows.map(({ key }) => key),
   );
+  const plan = planSales(rows, stored);
   await applySaleChanges(db, plan.changes);
   if (source.importId === null) await markFedLive(db, [...new Set(rows.map((row) => row.branch_id))]);
-  return { ...plan, rows };
+  return { ...plan, rows, stored };
 }

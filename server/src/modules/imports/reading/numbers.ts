@@ -1,0 +1,40 @@
+import { plain, type Cell } from './cells';
+
+export type DecimalMark = 'point' | 'comma';
+
+const LONGEST = 60;
+const CURRENCY = /(?:US)?\p{Sc}|QAR|QR\.?|SAR|AED|USD|EUR|GBP|ر\. ?ق\.?|ريال(?: قطري)?|ریال/iu;
+const SIGNED = /^(?:\+?([^-()]+)|-([^-()]+)|([^-()]+)-|\(([^-()]+)\))$/;
+const DIGITS = {
+  point: /^(\d*|[1-9]\d{0,2}(?:[, '’]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d+))?$/,
+  comma: /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d+))?$/,
+};
+
+/** The number in a cell when decimals follow `mark`, or null when it holds none. */
+export function parseNumber(cell: Cell, mark: DecimalMark): number | null {
+  if (typeof cell === 'number') return cell;
+  if (/^-?\d{1,15}$/.test(cell)) return Number(cell);
+  if (cell.length > LONGEST) return null;
+  const text = plain(cell)
+    .replace(CURRENCY, '')
+    .replace(/[−–—]/g, '-')
+    .replace(/٬/g, ' ')
+    .replace('٫', mark === 'point' ? '.' : ',')
+    .trim();
+  // Accounting formats write zero as a dash.
+  if (text === '-') return 0;
+  const [, positive, ...negatives] = SIGNED.exec(text) ?? [];
+  const digits = (positive ?? negatives.find(Boolean))?.trim();
+  const match = digits ? DIGITS[mark].exec(digits) : null;
+  if (!match) return null;
+  const size = Number(`${match[1]?.replace(/\D/g, '')}.${match[2] ?? 0}`);
+  return positive === undefined ? 0 - size : size;
+}
+
+/** The mark that a cell proves, `either` when the choice changes its value, and null when it says nothing. */
+export function markShownBy(cell: Cell): DecimalMark | 'either' | null {
+  const [point, comma] = [parseNumber(cell, 'point'), parseNumber(cell, 'comma')];
+  if (point === comma) return null;
+  if (point === null) return 'comma';
+  return comma === null ? 'point' : 'either';
+}
