@@ -27,16 +27,21 @@ const damaged = (error?: unknown): Refusal =>
     : unreadable('This file is not a whole xlsx workbook; export it again, or save it as CSV UTF-8.');
 
 type Attributes = Record<string, string | undefined>;
-interface Handlers {
+interface Handlers<Found> {
   open?(name: string, attributes: Attributes): void;
-  /** `text` is the element's value: what its `v` or `t` descendants hold. */
-  close?(name: string, text: string): void;
+  /** `text` is the element's value: what its `v` or `t` descendants hold. What is returned is yielded. */
+  close?(name: string, text: string): Found | undefined;
 }
 
-/** Parses one part of the workbook, pausing after each chunk. */
-async function* parsePart(zip: ZipFile, entry: Entry, handlers: Handlers): AsyncGenerator<void> {
+/** Parses one part of the workbook, a chunk at a time. */
+async function* parsePart<Found>(
+  zip: ZipFile,
+  entry: Entry,
+  handlers: Handlers<Found>,
+): AsyncGenerator<Found> {
   const parser = new SaxesParser();
   const path: string[] = [];
+  const ready: Found[] = [];
   let [text, sinceTag] = ['', 0];
   const addText = (more: string): void => {
     if (/^[vt]$/.test(path.at(-1) ?? '') && !path.includes('rPh')) text += more;
@@ -53,7 +58,8 @@ async function* parsePart(zip: ZipFile, entry: Entry, handlers: Handlers): Async
   parser.on('cdata', addText);
   parser.on('closetag', () => {
     const name = path.pop() ?? '';
-    handlers.close?.(name, text);
+    const found = handlers.close?.(name, text);
+    if (found !== undefined) ready.push(found);
   });
   try {
     const stream = await promisify<Entry, Readable>(zip.openReadStream.bind(zip))(entry);
@@ -61,7 +67,7 @@ async function* parsePart(zip: ZipFile, entry: Entry, handlers: Handlers): Async
     for await (const chunk of stream as AsyncIterable<Buffer>) {
       if ((sinceTag += chunk.length) > MAX_TEXT_RUN) throw tooLarge();
       parser.write(decoder.decode(chunk, { stream: true }));
-      yield;
+      yield* ready.splice(0);
     }
     parser.close();
   } catch (error) {
@@ -80,29 +86,23 @@ function cellOf(type: string | undefined, text: string, strings: readonly string
 const columnOf = (reference: string): number =>
   [...reference.replace(/\d+$/, '')].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0) - 1;
 
-async function* sheetRows(
-  zip: ZipFile,
-  entry: Entry,
-  strings: string[],
-  fromLine: number,
-): AsyncGenerator<Row> {
-  const ready: Row[] = [];
+function sheetRows(zip: ZipFile, entry: Entry, strings: string[], fromLine: number): AsyncGenerator<Row> {
   let row: Row = { line: 0, cells: [] };
   let [column, type]: [number, string | undefined] = [-1, undefined];
-  const chunks = parsePart(zip, entry, {
+  return parsePart(zip, entry, {
     open(name, { r, t }) {
       if (name === 'row') [row, column] = [{ line: Number(r ?? row.line + 1), cells: [] }, -1];
       if (name === 'c') [column, type] = [r ? columnOf(r) : column + 1, t];
     },
     close(name, text) {
-      if (name === 'row' && row.line >= fromLine) ready.push(row);
-      if (name !== 'c' || text === '') return;
+      if (name === 'row' && row.line >= fromLine) return row;
+      if (name !== 'c' || text === '') return undefined;
       if (column >= MAX_COLUMNS) throw unreadable(`Line ${row.line} has more than ${MAX_COLUMNS} columns.`);
       while (row.cells.length < column) row.cells.push('');
       row.cells[column] = cellOf(type, text, strings);
+      return undefined;
     },
   });
-  for await (const _ of chunks) yield* ready.splice(0);
 }
 
 /** The sizes checked here can be trusted, because the zip reader fails any part that outgrows its own. */
@@ -125,11 +125,13 @@ function listParts(zip: ZipFile): Promise<Map<string, Entry>> {
 
 async function listSheets(zip: ZipFile): Promise<Sheet[]> {
   const parts = await listParts(zip);
-  const read = async (path: string, handlers: Handlers): Promise<void> => {
+  const read = async (path: string, handlers: Handlers<string>): Promise<string[]> => {
     const entry = parts.get(path);
     if (!entry) throw damaged();
     if (entry.uncompressedSize > MAX_HELD_BYTES) throw tooLarge();
-    for await (const _ of parsePart(zip, entry, handlers));
+    const found = [];
+    for await (const each of parsePart(zip, entry, handlers)) found.push(each);
+    return found;
   };
 
   const paths = new Map<string, string>();
@@ -141,8 +143,9 @@ async function listSheets(zip: ZipFile): Promise<Sheet[]> {
       if (Type.endsWith('/sharedStrings')) stringsPath = path;
     },
   });
-  const strings: string[] = [];
-  if (stringsPath) await read(stringsPath, { close: (name, text) => name === 'si' && strings.push(text) });
+  const strings = stringsPath
+    ? await read(stringsPath, { close: (name, text) => (name === 'si' ? text : undefined) })
+    : [];
 
   const sheets: Sheet[] = [];
   let epoch = SERIAL_EPOCH;

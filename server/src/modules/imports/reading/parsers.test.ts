@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+import { isoDay } from '@/time/calendar';
+import { SERIAL_EPOCH } from './cells';
+import { parseStamp } from './dates';
+import { parseNumber } from './numbers';
+
+test.each([
+  ['14/12/26 1:05\u202fPM', 785],
+  ['Monday, December 14, 2026 at 12:05 am', 5],
+  ['14-Dec-26 13:05:00', 785],
+  ['١٤/١٢/٢٠٢٦ ٠١:٠٥ م', 785],
+  [46370.5, 720],
+])('%s is on 14 December', (cell, minute) => {
+  const { day, time } = parseStamp(cell, 'dmy', SERIAL_EPOCH);
+  expect([isoDay(day), time / 60_000]).toEqual(['2026-12-14', minute]);
+});
+
+test('an amount survives the way each locale writes it', () => {
+  const marks = { 'en-US': 'point', 'en-IN': 'point', 'ar-QA': 'point', 'de-DE': 'comma', 'fr-FR': 'comma' };
+  const property = fc.property(fc.integer(), fc.constantFrom(...Object.keys(marks)), (dirhams, locale) => {
+    const text = (dirhams / 100).toLocaleString(locale, { style: 'currency', currency: 'QAR' });
+    expect(parseNumber(text, marks[locale])).toBe(dirhams / 100);
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test('any cell gives finite values or none', () => {
+  const likely = fc.string({ unit: fc.constantFrom(...'0112٣.,:/-+() TZpm$', '2026', 'Dec'), maxLength: 20 });
+  const cells = fc.oneof(
+    likely,
+    fc.string({ unit: 'binary' }),
+    fc.double({ noNaN: true, noDefaultInfinity: true }),
+  );
+  const property = fc.property(cells, (cell) => {
+    const values = [
+      parseNumber(cell, 'comma') ?? 0,
+      ...Object.values(parseStamp(cell, 'mdy', SERIAL_EPOCH) ?? {}),
+    ];
+    expect(values.every(Number.isFinite)).toBe(true);
+  });
+  fc.assert(property, { seed: 2, numRuns: 5000 });
+});
