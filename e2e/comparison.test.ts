@@ -1,8 +1,10 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { ok } from '@test/client';
 import { screenshot, useBrowser } from './support/browser';
 import { choosePeriod, chooseScope, heroShowing, spoiltText } from './support/home';
 import { openPhone, resizePhone } from './support/phone';
-import { serveCompany } from './support/server';
+import { runCommand, serveCompany } from './support/server';
 
 const newPage = useBrowser();
 // A Wednesday whose date February lacks.
@@ -124,20 +126,32 @@ test('every verdict is spelled out whole on the narrowest and widest phones', as
   }
 });
 
-test('a reply with incomplete records is not called live, and an unknown tile still shows', async () => {
+test('a tile of a type that the app does not know still shows', async () => {
   const real = await company.dashboard();
   const json = {
     ...real,
-    reason: 'records_incomplete',
-    reasonText: 'Sales from Lusail have been received only up to Tue 16:00.',
-    receivedLabel: 'Sales received up to Tue 16:00',
     tiles: [{ ...real.tiles[0], id: 'tables', type: 'newer', title: 'Tables', headline: '41 seated' }],
   };
   const prepare = (page) => page.route(/\/dashboard\?/, (route) => route.fulfill({ json }));
   const { frame } = await openPhone(newPage, company, { prepare });
-  const words = await (await heroShowing(frame, 'QAR 16,700.00')).innerText();
-  expect(words).toContain(json.receivedLabel);
-  expect(words).not.toContain('Live');
   expect(await frame.getByTestId('tile-tables').innerText()).toMatch(/Tables\s+41 seated/);
-  await expectWholeAtBothWidths(frame, 'records-incomplete');
+});
+
+test('figures from files that stop short are not called live', async () => {
+  const filed = await serveCompany({ now: '2023-06-14T13:00:00+03:00' });
+  try {
+    const file = join(filed.dataDir, 'sales.csv');
+    writeFileSync(
+      file,
+      'Receipt,Branch,Date,Total\n1,Lusail,2023-06-07 10:00,80\n2,Lusail,2023-06-13 16:00,90\n',
+    );
+    expect(runCommand(['import', file, '--data', filed.dataDir]).status).toBe(0);
+    const { frame } = await openPhone(newPage, filed);
+    const words = await (await heroShowing(frame, 'QAR 0.00')).innerText();
+    expect(words).toMatch(/Sales received up to Tue 23:59[^]*No fair comparison/);
+    expect(words).not.toContain('Live');
+    await expectWholeAtBothWidths(frame, 'records-incomplete');
+  } finally {
+    await filed.remove();
+  }
 });

@@ -43,21 +43,21 @@ export class BranchFinder {
     const known = this.tillNames.filter((till) => till.branch === branch);
     const withTillName = (tills: typeof known): BranchRow[] =>
       this.branches.filter(({ id }) => tills.some((till) => till.branch_id === id));
-    const shownAs = this.branches.filter((row) => isCalled(row, branch));
+    const shownAs = (): BranchRow[] => this.branches.filter((row) => isCalled(row, branch));
     const inBrand = (rows: BranchRow[], folded: string): BranchRow[] =>
       rows.filter((row) => row.brand_id === this.findBrand(folded)?.id);
 
     // A till's own name comes before a name given in Head Office, so that a rename never redirects a till.
     const guesses =
       brand === NO_BRAND
-        ? [withTillName(known), shownAs]
+        ? [() => withTillName(known), shownAs]
         : [
-            withTillName(known.filter((till) => till.brand === brand)),
-            inBrand([...new Set([...withTillName(known), ...shownAs])], brand),
+            () => withTillName(known.filter((till) => till.brand === brand)),
+            () => inBrand([...new Set([...withTillName(known), ...shownAs()])], brand),
             // History imported without a brand belongs to the first brand that claims the name.
-            inBrand(withTillName(known), NO_BRAND),
+            () => inBrand(withTillName(known), NO_BRAND),
           ];
-    const matches = guesses.find((rows) => rows.length > 0) ?? [];
+    const matches = guesses.reduce<BranchRow[]>((found, guess) => (found.length > 0 ? found : guess()), []);
     if (matches.length > 1) {
       throw invalid(
         `${where}: more than one branch is called "${name.branch}", so say which brand it belongs to.`,

@@ -54,7 +54,8 @@ export function importsRoutes(context: AppContext): ModuleRoutes {
       response.json(describeRun(await database.read((db) => requireRun(db, parseId(request.params.id)))));
     })
     .post('/imports/:id/undo', async (request, response) => {
-      response.json(await run({ kind: 'undo', id: parseId(request.params.id) }));
+      const { id } = await database.read((db) => requireRun(db, parseId(request.params.id)));
+      response.json(await run({ kind: 'undo', id }));
     });
   return { office };
 }

@@ -13,7 +13,7 @@ export const JOB_COMMAND = 'import-job';
 
 export type Job =
   | { kind: 'preview' | 'import'; path: string; name: string; options: ImportOptions }
-  | { kind: 'undo'; id: number | null };
+  | { kind: 'undo'; id: number };
 
 /** What a job's process is sent. The database's URL may hold a password, so it stays off the command line. */
 export interface Order {

@@ -12,7 +12,7 @@ export type RunRow = Selectable<ImportTables['imports']>;
 const WORKING: ImportState[] = ['running', 'undoing'];
 const SILENT_FOR_MS = 60_000;
 /** Long enough for a writer in another process, which asks every millisecond, to take its turn. */
-const PAUSE_MS = 4;
+const PAUSE_MS = 3;
 
 /** The sign of life is on the computer's clock, since `serve --now` and a command do not share the company's. */
 export const thisProcess = (): Pick<RunRow, 'host' | 'pid' | 'seen_at'> => ({

@@ -5,17 +5,14 @@ import {
   type ImportField,
   type ImportOptions,
 } from '@owner-dashboard/shared';
-import { MAX_TEXT_LENGTH } from '@/middleware/validate';
 import type { BranchName } from '@/modules/company/branch-finder';
 import { foldName } from '@/modules/company/names';
-import type { Refusal } from '@/refusal';
 import { instantOf } from '@/time/wall-clock';
-import { keyword, plain, quoted, unreadable, type Cell, type Row } from './cells';
+import { keyword, plain, quoted, unreadable, type Row } from './cells';
 import { needsColumn, type Columns } from './columns';
-import { parseStamp, type Stamp } from './dates';
-import { parseNumber } from './numbers';
+import { FieldReader } from './fields';
 import type { Habits } from './survey';
-import { notUnicode, type Table } from './table';
+import type { Table } from './table';
 import * as words from './vocabulary';
 
 /** One row of a file, read: a sale, or a line of one. */
@@ -36,34 +33,32 @@ export interface Entry {
   loyalty: boolean | undefined;
 }
 
-const MAX_ID_LENGTH = 200;
-const MAX_QUANTITY = 1e6;
 /** The fields that a total row leaves empty, or labels. */
 const DESCRIPTIVE = ['date', 'time', 'id', 'branch', 'item', 'payment'] as const;
 
 /** Reads the rows of one file, in order. */
-export class EntryReader {
+export class EntryReader extends FieldReader {
   /** Rows whose amount had a fraction of a dirham. */
   rounded = 0;
-  private row: Row = { line: 0, cells: [] };
   private readonly sums = { all: 0, atLastTotal: 0 };
   private readonly keys: string[];
   private readonly inUtc: boolean;
 
   constructor(
-    private readonly table: Table,
-    private readonly columns: Columns,
-    private readonly habits: Habits,
+    table: Table,
+    columns: Columns,
+    habits: Habits,
     private readonly options: ImportOptions,
     private readonly timeZone: string,
   ) {
+    super(table, columns, habits);
     this.keys = table.headers.map(words.headerKey);
     this.inUtc = /(?<![a-z])(utc|gmt)(?![a-z])/i.test(`${this.header('date')} ${this.header('time')}`);
   }
 
   /** Null for a row that is no sale, such as a total. */
   read(row: Row): { place: BranchName; entry: Entry } | null {
-    this.row = row;
+    this.moveTo(row);
     if (this.isAside()) return null;
     const extra = row.cells.slice(this.table.headers.length).find((cell) => plain(cell) !== '');
     if (extra !== undefined) {
@@ -106,50 +101,6 @@ export class EntryReader {
     return { place: { branch: this.branch(), brand: this.text('brand') ?? this.options.brand }, entry };
   }
 
-  private header(field: ImportField): string {
-    return this.table.headers[this.columns[field][0] ?? -1] ?? '';
-  }
-
-  private cell(field: ImportField, column = this.columns[field][0]): Cell {
-    return column === undefined ? '' : (this.row.cells[column] ?? '');
-  }
-
-  private fault(
-    field: ImportField,
-    problem: string,
-    askColumn = false,
-    column = this.columns[field][0],
-  ): Refusal {
-    const header = quoted(this.table.headers[column ?? -1] ?? '');
-    const message = `On line ${this.row.line}, ${quoted(this.cell(field, column))} in the column ${header} ${problem}.`;
-    return askColumn ? needsColumn(field, message) : unreadable(message);
-  }
-
-  private text(field: ImportField, longest = MAX_TEXT_LENGTH): string | undefined {
-    const text = String(this.cell(field)).trim();
-    if (text === '') return undefined;
-    if (text.includes('\uFFFD') || text.includes('\0')) throw notUnicode(this.row.line);
-    if (text.length > longest) throw this.fault(field, `is longer than ${longest} characters; shorten it`);
-    return text;
-  }
-
-  private word(field: ImportField): string {
-    const text = this.text(field);
-    return text ? keyword(text) : '';
-  }
-
-  private identifier(field: ImportField): string | undefined {
-    const text = this.text(field, MAX_ID_LENGTH);
-    return text && (plain(text) || undefined);
-  }
-
-  private flag(field: ImportField): boolean {
-    const word = this.word(field);
-    if (words.isYes(word) || words.isVoid(word)) return true;
-    if (words.isNo(word)) return false;
-    throw this.fault(field, 'is neither yes nor no; correct it, or import without that column', true);
-  }
-
   private branch(): string {
     const [named, given] = [this.text('branch'), this.options.branch];
     if (named && given && foldName(named) !== foldName(given))
@@ -174,18 +125,14 @@ export class EntryReader {
       : undefined;
   }
 
-  private stamp(field: 'date' | 'time'): Stamp | null {
-    return parseStamp(this.cell(field), this.habits.dateOrder, this.table.epoch);
-  }
-
   private instant(): number {
-    const date = this.stamp('date');
+    const date = this.stamps.date;
     if (date?.day === undefined) {
       const order = this.habits.dateOrder === 'dmy' ? '31/01/2027' : '01/31/2027';
       throw this.fault('date', `is not a date such as 2027-01-31 or ${order}; correct it`);
     }
     const timed = this.columns.time.length > 0;
-    const clock = timed ? this.stamp('time') : date;
+    const clock = timed ? this.stamps.time : date;
     if (clock?.time === undefined) {
       if (timed) throw this.fault('time', 'is not a time such as 13:05 or 1:05 PM; correct it');
       throw needsColumn(
@@ -198,21 +145,6 @@ export class EntryReader {
     const offset = clock.offset ?? (this.inUtc ? 0 : undefined);
     if (offset !== undefined) return day * DAY_MS + clock.time - offset * 60_000;
     return instantOf({ day, minute: 0 }, this.timeZone, clock.time);
-  }
-
-  private number(field: ImportField, column = this.columns[field][0]): number {
-    const counted = field === 'quantity';
-    const mark = counted ? this.habits.quantityMark : this.habits.moneyMark;
-    const value = parseNumber(this.cell(field, column), mark);
-    const limit = counted ? MAX_QUANTITY : MAX_RIYALS;
-    if (value !== null && Math.abs(value) <= limit) return value;
-    const example = mark === 'point' ? '12.50' : '12,50';
-    throw this.fault(
-      field,
-      `is ${value === null ? `not a number such as ${example}` : `over ${limit}`}; correct it`,
-      false,
-      column,
-    );
   }
 
   private dirhams(riyals: number, field: ImportField): Dirhams {
@@ -251,8 +183,8 @@ export class EntryReader {
 
   /** Totals, repeated headers and footnotes. A sale that has lost its date is none of these. */
   private isAside(): boolean {
-    const date = this.stamp('date');
-    const timed = (this.columns.time.length > 0 ? this.stamp('time') : date)?.time !== undefined;
+    const date = this.stamps.date;
+    const timed = (this.columns.time.length > 0 ? this.stamps.time : date)?.time !== undefined;
     if (date?.day !== undefined && timed) return false;
 
     const texts = this.row.cells.map(plain);

@@ -14,7 +14,7 @@ import { headerKey } from './vocabulary';
 
 const MAX_BRANCH_NAMES = 1000;
 /** Sales in one write: few enough that a live sale never waits long behind it. */
-export const BATCH_SIZE = 400;
+export const BATCH_SIZE = 768;
 
 /** A file's rows, read and staged. */
 export interface ReadFile {
