@@ -4,6 +4,7 @@ import { migrate } from './migrate';
 import { postgresDialects } from './postgres';
 import { sqliteDialects } from './sqlite';
 import type { Tables } from './tables';
+import { writeQueue } from './write-queue';
 
 /** An open transaction. Repositories take one as their first argument. */
 export type Db = Transaction<Tables>;
@@ -26,7 +27,7 @@ export async function openDatabase({ dataDir, url }: { dataDir: string; url?: st
   const writer = new Kysely<Tables>({ dialect: dialects.writer });
   const database: Database = {
     read: (work) => reader.transaction().execute(work),
-    write: (work) => writer.transaction().execute(work),
+    write: writeQueue(writer),
     async close() {
       await reader.destroy();
       await writer.destroy();

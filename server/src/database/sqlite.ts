@@ -19,6 +19,8 @@ function connect(file: string): BetterSqlite.Database {
   // An acknowledged write has to survive a power cut, which WAL's default does not promise.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Savepoints would otherwise spill to a temporary file.
+  connection.pragma('temp_store = MEMORY');
   return connection;
 }
 
