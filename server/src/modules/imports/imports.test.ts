@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { startCompany } from '@test/company';
 import { Workbook } from 'exceljs';
@@ -74,11 +74,18 @@ test.each([
   [`${ITEMS}1,A,2026-12-14 10:00,Tea,20\n1,A,2026-12-14 10:00,Cake,20`, /whole receipt/],
   [Buffer.from(`${SALES}1,Café,2026-12-14 10:00,20`, 'latin1'), /not UTF-8/],
   ['PK\x03\x04 cut short', /not a whole xlsx/],
+  [`${ITEMS}1,A,2026-12-14 10:00,Tea,20\n`.repeat(2), /Line 4 repeats line 2/],
   [SALES, /no sales/],
   ['', /no row of column headers/],
 ])('a doubtful file is refused and stores nothing: %#', async (content, message) => {
   await expect(load(fileOf(content))).rejects.toThrow(message);
   expect([await rowsOf('branches'), await standing()]).toEqual([[], []]);
+});
+
+test('a file past 200 MB is refused unread', async () => {
+  const path = fileOf(SALES);
+  truncateSync(path, 200 * 1024 * 1024 + 1);
+  await expect(load(path)).rejects.toThrow(/200 MB/);
 });
 
 test("a receipt's rows may be far apart, and a preview stores nothing", async () => {

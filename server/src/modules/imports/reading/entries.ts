@@ -18,6 +18,8 @@ import * as words from './vocabulary';
 /** One row of a file, read: a sale, or a line of one. */
 export interface Entry {
   line: number;
+  /** The line of the repeated header above it, if there is one. */
+  under: number | undefined;
   id: string | undefined;
   till: string | undefined;
   at: number;
@@ -40,6 +42,7 @@ const DESCRIPTIVE = ['date', 'time', 'id', 'branch', 'item', 'payment'] as const
 export class EntryReader extends FieldReader {
   /** Rows whose amount had a fraction of a dirham. */
   rounded = 0;
+  private repeatedHeader: number | undefined;
   private readonly sums = { all: 0, atLastTotal: 0 };
   private readonly keys: string[];
   private readonly inUtc: boolean;
@@ -83,6 +86,7 @@ export class EntryReader extends FieldReader {
     const commission = this.text('commission') && this.dirhams(this.number('commission'), 'commission');
     const entry: Entry = {
       line: row.line,
+      under: this.repeatedHeader,
       id: this.identifier('id'),
       till: this.identifier('till'),
       at,
@@ -188,7 +192,10 @@ export class EntryReader extends FieldReader {
     if (date?.day !== undefined && timed) return false;
 
     const texts = this.row.cells.map(plain);
-    if (words.headerKey(String(this.cell('date'))) === words.headerKey(this.header('date'))) return true;
+    if (words.headerKey(String(this.cell('date'))) === words.headerKey(this.header('date'))) {
+      this.repeatedHeader = this.row.line;
+      return true;
+    }
     const filled = texts.filter(Boolean);
     const isNote = filled.length <= 2 && /^\p{L}[^\d]*[ :]/u.test(filled[0] ?? '') && !this.hasAmount();
     if (isNote && date === null) return true;

@@ -88,3 +88,19 @@ export function repeatsOneAmount(entries: Entry[]): boolean | null {
   if (new Set(sold.map(({ item }) => item)).size < 2) return null;
   return sold.every(({ amount }) => amount === sold[0]?.amount);
 }
+
+/** The same row under two headers is either two downloads pasted together, or two helpings across a page break. */
+export function refusePastedTwice(entries: readonly Entry[]): void {
+  if (entries.every(({ under }) => under === entries[0]?.under)) return;
+  const seen = new Map<string, Entry>();
+  for (const entry of entries) {
+    const content = JSON.stringify([entry.at, entry.item, entry.quantity, entry.amount]);
+    const first = seen.get(content) ?? entry;
+    if (first.under !== entry.under) {
+      throw unreadable(
+        `Line ${entry.line} repeats line ${first.line} under a second header row, which could double the sale; import each download as its own file, or remove the header on line ${entry.under} if both rows are real.`,
+      );
+    }
+    seen.set(content, first);
+  }
+}

@@ -6,7 +6,7 @@ import { momentOf, type Moment } from '@/time/wall-clock';
 import { plain, quoted, unreadable } from './cells';
 import { columnNames, matchColumns, MONEY_FIELDS, needsColumn, settleColumns, type Columns } from './columns';
 import { EntryReader } from './entries';
-import { numberedReceipts, repeatsOneAmount, twinReceipts } from './receipts';
+import { numberedReceipts, refusePastedTwice, repeatsOneAmount, twinReceipts } from './receipts';
 import type { Staging } from './staging';
 import { survey } from './survey';
 import { withTable, type Table } from './table';
@@ -141,6 +141,7 @@ export function assembleSales(
     disproved: Boolean(columns.price ?? options.columns?.amount ?? options.columns?.total),
   };
   staging.assemble(places, BATCH_SIZE, ({ day, place, id, entries }) => {
+    refusePastedTwice(entries);
     const numbered = entries[0]?.id !== undefined;
     const repeated = numbered && !repeats.disproved ? repeatsOneAmount(entries) : null;
     if (repeated) repeats.line ??= entries[0]?.line;
