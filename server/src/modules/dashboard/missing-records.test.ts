@@ -94,8 +94,8 @@ test('commission on only some app sales gives no rate and no net', async () => {
   expect(detail.rows[0].caption).not.toContain('net');
 });
 
-test('costs dated past the end of a branch’s files give no ratio, and its later days are not zeros', async () => {
-  await company.context.database.write(async (db) => {
+const importNorthToSaturday = () =>
+  company.context.database.write(async (db) => {
     const imported = { id: '1', branch: 'North', total: 100_000, at: Date.parse('2027-01-02T12:00+03:00') };
     const { rows } = await storeSales(db, [imported], { receivedAt: 0, importId: 1 });
     const span = {
@@ -106,6 +106,23 @@ test('costs dated past the end of a branch’s files give no ratio, and its late
     };
     await recordImportSpans(db, 1, [span], true);
   });
+
+test('Needs a look does not vouch for a branch whose files stop before today', async () => {
+  await importNorthToSaturday();
+  expect(await company.tile('needs_look')).toMatchObject({
+    headline: 'Not known yet',
+    value: null,
+    alert: false,
+  });
+  await company.sell([sale('South', 100)]);
+  expect(await company.tile('needs_look')).toMatchObject({
+    headline: 'Nothing unusual',
+    caption: 'Not checked: North',
+  });
+});
+
+test('costs dated past the end of a branch’s files give no ratio, and its later days are not zeros', async () => {
+  await importNorthToSaturday();
   await spend('North', 'food', 300, '2027-01-02');
   expect((await company.tile('food_cost')).value).toBe(30);
   await spend('North', 'food', 300, '2027-01-05');

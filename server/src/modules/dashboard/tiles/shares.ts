@@ -8,7 +8,7 @@ import {
 } from '@owner-dashboard/shared';
 import type { Slice } from '@/modules/figures/breakdowns';
 import type { Compared, Figures } from '@/modules/figures/figures';
-import { sumOf } from '@/modules/figures/takings';
+import { sumOf } from '@/modules/figures/totals';
 import { labelNames } from '@/modules/sales/labels';
 import { amountRow, comparedHeading, isPartOf, partsText } from './page-parts';
 import type { TileAnswer } from './tile';
@@ -53,9 +53,12 @@ export function shareCaption(format: Format, part: Dirhams, takings: Dirhams): s
   return share === null ? sharesText(format).afterRefunds : sharesText(format).ofTakings(share);
 }
 
-/** Rows that add up to a whole. One negative part would inflate the others' shares, so then none has one. */
+/** What these parts are shares of. One negative part would inflate the others' shares, so then none has one. */
+export const wholeOf = (parts: readonly Part[]): Dirhams =>
+  parts.some(({ amount }) => amount < 0) ? 0 : totalOf(parts);
+
 export function partRows(format: Format, parts: readonly Part[]): DetailRow[] {
-  const whole = parts.some(({ amount }) => amount < 0) ? 0 : totalOf(parts);
+  const whole = wholeOf(parts);
   return parts.map(({ label, amount }) => amountRow(format, label, amount, whole));
 }
 
@@ -82,7 +85,7 @@ export async function named({ db }: Figures, slices: readonly Slice[]): Promise<
   return slices.map((slice) => ({ ...slice, label: names.get(slice.id) ?? '' }));
 }
 
-type Headline = Omit<TileAnswer, 'comparable' | 'detail'>;
+export type Headline = Omit<TileAnswer, 'comparable' | 'detail'>;
 
 /** The headline of a tile with nothing behind it. `lacking` names the field that the sales do not carry. */
 export function nothingRecorded(format: Format, { verdict }: Compared, lacking?: string): Headline {

@@ -1,4 +1,5 @@
 import { arabicPlural, defineText, type Day } from '@owner-dashboard/shared';
+import { partsText } from './page-parts';
 
 /** For the two tiles about who has sold today. */
 export const todayText = defineText(
@@ -10,8 +11,9 @@ export const todayText = defineText(
     leads: (name: string) => `${name} leads`,
     noSalesYet: 'No sales yet today',
     notKnownYet: 'Not known yet',
-    noRecords: 'No sales recorded',
+    noRecords: partsText(f).noRecords,
     nothingUnusual: 'Nothing unusual',
+    unchecked: (names: string) => `Not checked: ${names}`,
     noneSilent: 'No branch has gone quiet',
     noneLastWeek: 'No sales by now last week to check against',
     everyBranch: 'Every open branch',
@@ -36,8 +38,9 @@ export const todayText = defineText(
     leads: (name) => `${name} في الصدارة`,
     noSalesYet: 'لا مبيعات اليوم بعد',
     notKnownYet: 'غير معروف بعد',
-    noRecords: 'لا مبيعات مسجّلة',
+    noRecords: partsText(f).noRecords,
     nothingUnusual: 'لا شيء غير معتاد',
+    unchecked: (names) => `لم يشمل الفحص: ${names}`,
     noneSilent: 'لم يتوقف أي فرع عن البيع',
     noneLastWeek: 'لا مبيعات حتى هذا الوقت الأسبوع الماضي للمقارنة',
     everyBranch: 'كل الفروع المفتوحة',
