@@ -4,6 +4,14 @@ import { DateTime } from 'luxon';
 /** A calendar month, as year × 12 + (month − 1). */
 export type Month = number;
 
+/** Both ends are included. */
+export interface Days {
+  from: Day;
+  to: Day;
+}
+
+export const overlaps = (a: Days, b: Days): boolean => a.from <= b.to && b.from <= a.to;
+
 export const LAST_MINUTE = 1439;
 
 const dateOf = (day: Day): Date => new Date(day * DAY_MS);
@@ -32,6 +40,7 @@ export function rangeOf(from: number, to: number): number[] {
 }
 
 export const isoDay = (day: Day): string => dateOf(day).toISOString().slice(0, 10);
+export const isoHour = (hour: number): string => `${String(hour).padStart(2, '0')}:00`;
 export const isoMonth = (month: Month): string => isoDay(firstDayOf(month)).slice(0, 7);
 
 /** The day that `YYYY-MM-DD` names, or null when it names none. */

@@ -1,10 +1,10 @@
 import { DAY_MS, type FlaggedAnswersPage } from '@owner-dashboard/shared';
 import type { Db } from '@/database/database';
+import { PAGE_SIZE } from '@/database/keyset';
 import type { AssistantTables } from './assistant.tables';
 
 const KEPT_MS = { unflagged: 7 * DAY_MS, flagged: 180 * DAY_MS };
 const STORED_ANSWER_LENGTH = 2000;
-const PAGE_SIZE = 50;
 
 export type AnswerRecord = Omit<AssistantTables['assistant_answers'], 'flagged_at' | 'keep_until'>;
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Selectable } from 'kysely';
 import type { Db } from '@/database/database';
+import { fixedQuery } from '@/database/fixed-query';
 import { Refusal } from '@/refusal';
 import type { CompanyTables } from './company.tables';
 
@@ -15,8 +16,12 @@ export type BrandRow = Selectable<CompanyTables['brands']>;
 export type BranchRow = Selectable<CompanyTables['branches']>;
 export type SpecialDaysRow = Selectable<CompanyTables['special_days']>;
 
-export function findCompany(db: Db): Promise<CompanyRow | undefined> {
-  return db.selectFrom('company').select(['id', 'name', 'time_zone as timeZone']).executeTakeFirst();
+const companies = fixedQuery<CompanyRow>((db) =>
+  db.selectFrom('company').select(['id', 'name', 'time_zone as timeZone']),
+);
+
+export async function findCompany(db: Db): Promise<CompanyRow | undefined> {
+  return (await companies(db))[0];
 }
 
 export async function requireCompany(db: Db): Promise<CompanyRow> {
@@ -39,14 +44,12 @@ export async function findLogo(db: Db): Promise<string | null> {
   return (await db.selectFrom('company').select('logo').executeTakeFirst())?.logo ?? null;
 }
 
-export function listBrands(db: Db): Promise<BrandRow[]> {
-  return db.selectFrom('brands').selectAll().orderBy('id').execute();
-}
+export const listBrands = fixedQuery<BrandRow>((db) => db.selectFrom('brands').selectAll().orderBy('id'));
 
-export function listBranches(db: Db): Promise<BranchRow[]> {
-  return db.selectFrom('branches').selectAll().orderBy('id').execute();
-}
+export const listBranches = fixedQuery<BranchRow>((db) =>
+  db.selectFrom('branches').selectAll().orderBy('id'),
+);
 
-export function listSpecialDays(db: Db): Promise<SpecialDaysRow[]> {
-  return db.selectFrom('special_days').selectAll().orderBy('first_day').orderBy('id').execute();
-}
+export const listSpecialDays = fixedQuery<SpecialDaysRow>((db) =>
+  db.selectFrom('special_days').selectAll().orderBy('first_day').orderBy('id'),
+);

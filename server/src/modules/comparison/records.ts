@@ -1,5 +1,5 @@
 import type { Day } from '@owner-dashboard/shared';
-import { LAST_MINUTE, rangeOf } from '@/time/calendar';
+import { LAST_MINUTE, overlaps, rangeOf } from '@/time/calendar';
 import { isAfter, type Moment } from '@/time/wall-clock';
 import { isClosedBy, type BranchFacts } from './branch-facts';
 import { endOf, type Window, type WindowPair } from './windows';
@@ -9,8 +9,6 @@ export type MissingRecords =
   | { cause: 'files_end'; at: Moment }
   | { cause: 'unfinished_import'; from: Day; to: Day }
   | { cause: 'gap'; from: Day; to: Day };
-
-const overlaps = (a: Pick<Window, 'from' | 'to'>, b: Window): boolean => a.from <= b.to && b.from <= a.to;
 
 /** Days between two files. A weekly closing day, which no file has any row for, is not a gap. */
 function gapIn(window: Window, branch: BranchFacts): MissingRecords | null {

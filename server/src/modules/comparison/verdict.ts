@@ -1,14 +1,12 @@
 import { percentOf, type Day, type Dirhams } from '@owner-dashboard/shared';
-import { rangeOf } from '@/time/calendar';
+import { rangeOf, type Days } from '@/time/calendar';
 import type { BranchFacts } from './branch-facts';
 import { missingRecords, type MissingRecords } from './records';
 import { notTrading, takesPart, type NotTrading } from './trading';
 import { isWeekly, type WindowPair } from './windows';
 
-export interface SpecialDays {
+export interface SpecialDays extends Days {
   label: string;
-  from: Day;
-  to: Day;
 }
 
 /** What is true of the whole company, whichever branches are being compared. */

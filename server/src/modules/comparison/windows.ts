@@ -6,14 +6,13 @@ import {
   lastDayOf,
   monthOf,
   sameDateBefore,
+  type Days,
   type Month,
 } from '@/time/calendar';
 import type { Moment } from '@/time/wall-clock';
 
 /** From 00:00 on `from` to the end of the minute `cut` on `to`. */
-export interface Window {
-  from: Day;
-  to: Day;
+export interface Window extends Days {
   cut: number;
 }
 

@@ -3,14 +3,12 @@ import { sql } from 'kysely';
 import { inBatches } from '@/database/batches';
 import type { Db } from '@/database/database';
 import { following, type Position } from '@/database/keyset';
+import type { Days } from '@/time/calendar';
 import type { CostRow } from './costs.tables';
 
-export type CostValues = Pick<CostRow, 'branch_id' | 'day' | 'category' | 'amount'>;
+export type { Days };
 
-export interface Days {
-  from: Day;
-  to: Day;
-}
+export type CostValues = Pick<CostRow, 'branch_id' | 'day' | 'category' | 'amount'>;
 
 /** The costs of one category at one branch. `day` is the latest of their dates. */
 export type CostSum = CostValues;

@@ -3,7 +3,7 @@ import type { Db } from '@/database/database';
 import { endOf, type Window } from '@/modules/comparison/windows';
 import { DIMENSION, partsOf, QUANTITY_SCALE, type Dimension } from '@/modules/sales/parts';
 import { LAST_MINUTE } from '@/time/calendar';
-import { listSalesAfter, sumParts, type LateSale, type PartSum } from './figures.repository';
+import { listSalesAfter, sumParts, type LateSale } from './figures.repository';
 import { Memo } from './memo';
 import { periodsOf } from './periods';
 import type { Selection } from './scope';
@@ -49,7 +49,9 @@ export class Breakdowns {
       onlyKey === undefined ? rollupIds : branchIds,
       onlyKey,
     );
-    const sums = new Map<number, PartSum>(rows.map((row) => [row.id, row]));
+    const sums = new Map(
+      rows.map(([id, amount, quantity, records]) => [id, { id, amount, quantity, records }]),
+    );
     for (const sale of await this.salesAfterCut(window)) {
       for (const [partDimension, key, amount, quantity] of partsOf(sale)) {
         const wanted = partDimension === dimension && (onlyKey ?? key) === key;
@@ -60,7 +62,7 @@ export class Breakdowns {
         sum.records -= 1;
       }
     }
-    return rows
+    return [...sums.values()]
       .filter(({ records }) => records > 0)
       .map(({ id, amount, quantity, records }) => ({ id, amount, units: quantity / QUANTITY_SCALE, records }))
       .sort((a, b) => b.amount - a.amount || a.id - b.id);

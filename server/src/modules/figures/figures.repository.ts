@@ -2,9 +2,9 @@ import type { Day, Dirhams } from '@owner-dashboard/shared';
 import { sql } from 'kysely';
 import { among } from '@/database/batches';
 import type { Db } from '@/database/database';
-import { TRADING_DAY_STARTS } from '@/modules/comparison/branch-facts';
+import { integerRows } from '@/database/integer-rows';
 import { DIMENSION } from '@/modules/sales/parts';
-import type { RollupRow, SaleRow } from '@/modules/sales/sales.tables';
+import type { SaleRow } from '@/modules/sales/sales.tables';
 import type { Moment } from '@/time/wall-clock';
 import type { Periods } from './periods';
 
@@ -22,88 +22,65 @@ const signedSum = (column: string, { minus }: Periods): ReturnType<typeof sql> =
       : `sum(${column})`,
   );
 
-const byId = (rows: readonly { id: number; amount: Dirhams }[]): Map<number, Dirhams> =>
-  new Map(rows.map(({ id, amount }) => [id, amount]));
-
 /** No branch has a sale on any later day. Days are the only periods above zero. */
 export async function findLastRecordedDay(db: Db): Promise<Day> {
   const { rows } = await sql<{ day: Day | null }>`select max(period) as day from rollups`.execute(db);
   return rows[0]?.day ?? 0;
 }
 
-export async function sumByPeriod(db: Db, periods: Ids, branchIds: Ids): Promise<Map<number, Dirhams>> {
-  if (periods.length === 0) return new Map();
-  const { rows } = await sql<{ id: number; amount: Dirhams }>`
-    select period as id, sum(amount) as amount from rollups
-    where period in ${among(periods)} and dimension = ${DIMENSION.total} and branch_id in ${among(branchIds)}
-    group by period`.execute(db);
-  return byId(rows);
-}
+export type Total = [period: number, branchId: number, amount: Dirhams];
 
-export async function sumByBranch(db: Db, periods: Periods, branchIds: Ids): Promise<Map<number, Dirhams>> {
-  if (periods.plus.length === 0) return new Map();
-  const { rows } = await sql<{ id: number; amount: Dirhams }>`
-    select branch_id as id, ${signedSum('amount', periods)} as amount from rollups
-    where period in ${among([...periods.plus, ...periods.minus])} and dimension = ${DIMENSION.total}
-      and ${ofBranches(branchIds)}
-    group by branch_id`.execute(db);
-  return byId(rows);
+export function listTotals(db: Db, periods: Ids, branchIds: Ids): Promise<Total[]> {
+  return integerRows<Total>(
+    db,
+    ['period', 'branch_id', 'amount'],
+    sql`rollups where period in ${among(periods)} and dimension = ${DIMENSION.total} and ${ofBranches(branchIds)}`,
+  );
 }
 
 export interface DaySoFar {
   branch_id: number;
   amount: Dirhams;
-  /** Sales above zero, in all and from the start of the trading day. */
-  sold: number;
-  sold_late: number;
+  /** The minute of its latest sale above zero, or null when it has none. */
+  last_sold: number | null;
 }
 
-/** Each branch's day up to a cut: whole hours from the rollups, and only the last part-hour from raw sales. */
+/** Each branch's day up to a cut: the day's rollup, less its later hours and the raw sales left in the cut's hour. */
 export async function sumDayToCut(db: Db, { day, minute }: Moment, branchIds: Ids): Promise<DaySoFar[]> {
   const hour = Math.floor(minute / 60);
   const { rows } = await sql<DaySoFar>`
-    select branch_id, sum(amount) as amount, sum(sold) as sold, sum(sold_late) as sold_late from (
-      select branch_id, sum(amount) as amount, sum(quantity) as sold,
-        sum(case when key >= ${TRADING_DAY_STARTS / 60} then quantity else 0 end) as sold_late
-      from rollups
-      where period = ${day} and branch_id in ${among(branchIds)} and dimension = ${DIMENSION.hour} and key < ${hour}
-      group by branch_id
-      union all
-      select branch_id, sum(total), sum(case when total > 0 then 1 else 0 end),
-        sum(case when total > 0 and minute >= ${TRADING_DAY_STARTS} then 1 else 0 end)
-      from sales
-      where day = ${day} and branch_id in ${among(branchIds)} and minute between ${hour * 60} and ${minute} and voided = 0
-      group by branch_id
-    ) as hours group by branch_id`.execute(db);
+    select branch_id,
+      amount
+        - (select coalesce(sum(amount), 0) from rollups
+           where period = whole.period and dimension = ${DIMENSION.hour} and branch_id = whole.branch_id and key > ${hour})
+        - (select coalesce(sum(total), 0) from sales
+           where day = whole.period and branch_id = whole.branch_id and minute > ${minute} and minute < ${(hour + 1) * 60} and voided = 0)
+        as amount,
+      (select max(minute) from sales
+       where day = whole.period and branch_id = whole.branch_id and minute <= ${minute} and voided = 0 and total > 0) as last_sold
+    from rollups as whole
+    where period = ${day} and dimension = ${DIMENSION.total} and ${ofBranches(branchIds)}`.execute(db);
   return rows;
 }
 
-export async function sumHours(db: Db, day: Day, branchIds: Ids): Promise<Map<number, Dirhams>> {
-  const { rows } = await sql<{ id: number; amount: Dirhams }>`
-    select key as id, sum(amount) as amount from rollups
-    where period = ${day} and branch_id in ${among(branchIds)} and dimension = ${DIMENSION.hour}
-    group by key`.execute(db);
-  return byId(rows);
-}
-
-export type PartSum = Pick<RollupRow, 'amount' | 'quantity' | 'records'> & { id: number };
+export type PartSum = [id: number, amount: Dirhams, quantity: number, records: number];
 
 /** One dimension's rollups over some periods less some others, summed for each key or, given a key, for each branch. */
-export async function sumParts(
+export function sumParts(
   db: Db,
   dimension: number,
   periods: Periods,
   branchIds: Ids,
   key?: number,
 ): Promise<PartSum[]> {
-  const { rows } = await sql<PartSum>`
+  const sums = sql`(
     select ${sql.ref(key === undefined ? 'key' : 'branch_id')} as id, ${signedSum('amount', periods)} as amount,
       ${signedSum('quantity', periods)} as quantity, ${signedSum('records', periods)} as records
     from rollups
     where period in ${among([...periods.plus, ...periods.minus])} and branch_id in ${among(branchIds)} and dimension = ${dimension}
       ${key === undefined ? sql`` : sql`and key = ${key}`}
-    group by 1`.execute(db);
-  return rows;
+    group by 1) as sums`;
+  return integerRows<PartSum>(db, ['id', 'amount', 'quantity', 'records'], sums);
 }
 
 export type LateSale = Pick<SaleRow, 'branch_id' | 'minute' | 'total' | 'voided' | 'parts'>;
@@ -116,4 +93,14 @@ export async function listSalesAfter(db: Db, { day, minute }: Moment, branchIds:
     db,
   );
   return rows;
+}
+
+type TradingBlock = [block: number, branchId: number, sold: number, soldLate: number];
+
+export function listTradingBlocks(db: Db, blocks: Ids, branchIds: Ids): Promise<TradingBlock[]> {
+  return integerRows<TradingBlock>(
+    db,
+    ['block', 'branch_id', 'sold', 'sold_late'],
+    sql`trading_days where block in ${among(blocks)} and ${ofBranches(branchIds)}`,
+  );
 }

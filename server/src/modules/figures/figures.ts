@@ -8,13 +8,13 @@ import { verdictOn, type Setting, type SpecialDays, type Verdict } from '@/modul
 import { windowsFor, type PeriodChoice, type WindowPair } from '@/modules/comparison/windows';
 import { Wording } from '@/modules/comparison/wording';
 import { loadFeeds } from '@/modules/sales/feeds';
-import { loadTradingDays } from '@/modules/sales/trading-days';
 import { cutAt, utcOffsetAt, type Moment } from '@/time/wall-clock';
 import { Breakdowns } from './breakdowns';
 import { findLastRecordedDay } from './figures.repository';
 import { Memo } from './memo';
 import { select, type Selection } from './scope';
 import { Takings, windowKey } from './takings';
+import { TradingCalendar } from './trading-calendar';
 
 const NEVER_FED: Feed = { firstSale: null, files: [], unfinished: [] };
 const NOTHING: WindowFacts = { takings: 0, soldByCut: false, soldLateByCut: false };
@@ -49,6 +49,7 @@ export class Figures {
   readonly wording: Wording;
   readonly takings: Takings;
   readonly breakdowns: Breakdowns;
+  private readonly calendar: TradingCalendar;
   private readonly compared = new Memo<Promise<Compared>>();
 
   private constructor(
@@ -70,6 +71,7 @@ export class Figures {
     this.wording = new Wording(format, this.now.day);
     this.takings = new Takings(db, selection, lastRecorded);
     this.breakdowns = new Breakdowns(db, selection, lastRecorded);
+    this.calendar = new TradingCalendar(db, selection.branchIds);
   }
 
   static async open(db: Db, { instant, scope, format }: FiguresRequest): Promise<Figures> {
@@ -113,21 +115,24 @@ export class Figures {
       from: from - 7,
       to: to + 7,
     }));
-    const tradingDays = await loadTradingDays(
-      this.db,
-      this.branches.map(({ id }) => id),
-      weekAround,
-    );
+    const tradingDays = await this.calendar.covering(weekAround);
     const now = await this.takings.byBranch(current);
     const then = earlier && (await this.takings.byBranch(earlier));
-    return this.branches.map(({ id, label, closed_from }) => ({
-      id,
-      label,
-      closedFrom: closed_from,
-      ...(this.feeds.get(id) ?? NEVER_FED),
-      ...tradingDays(id),
-      current: now.get(id) ?? NOTHING,
-      earlier: then?.get(id) ?? NOTHING,
-    }));
+    return this.branches.map(({ id, label, closed_from }) => {
+      const { firstSale, files, unfinished } = this.feeds.get(id) ?? NEVER_FED;
+      const { sold, soldLate } = tradingDays(id);
+      return {
+        id,
+        label,
+        closedFrom: closed_from,
+        firstSale,
+        files,
+        unfinished,
+        sold,
+        soldLate,
+        current: now.get(id) ?? NOTHING,
+        earlier: then?.get(id) ?? NOTHING,
+      };
+    });
   }
 }

@@ -1,6 +1,6 @@
 import { defineText, toRiyals, type Axis, type Format, type SeriesPoint } from '@owner-dashboard/shared';
 import type { PeriodChoice, Window, WindowPair } from '@/modules/comparison/windows';
-import { firstDayOf, isoDay, isoMonth, LAST_MINUTE, lastDayOf, monthOf } from '@/time/calendar';
+import { firstDayOf, isoDay, isoHour, isoMonth, LAST_MINUTE, lastDayOf, monthOf } from '@/time/calendar';
 import type { Figures } from './figures';
 import type { Bucket } from './takings';
 
@@ -31,6 +31,11 @@ interface Scale {
   /** When the bucket ends; `window` is given for the last one, which ends at the cut. */
   ending(at: number, window: Window | null): string;
 }
+
+export const hourAxis = (format: Format): Axis => ({
+  length: 24,
+  ticks: [0, 6, 12, 18, 24].map((x) => ({ x, label: format.time(x * 60) })),
+});
 
 function scaleFor({ kind, current }: WindowPair, { takings, format }: Figures): Scale {
   const text = lineText(format);
@@ -72,10 +77,10 @@ function scaleFor({ kind, current }: WindowPair, { takings, format }: Figures): 
     };
   }
   return {
-    axis: { length: 24, ticks: ticks([0, 6, 12, 18, 24], (x) => format.time(x * 60)) },
+    axis: hourAxis(format),
     buckets: (window) => takings.byHour(window),
     end: 24 * partOfDay,
-    name: (hour) => `${String(hour).padStart(2, '0')}:00`,
+    name: isoHour,
     ending: (hour, window) => format.time(window && window.cut < LAST_MINUTE ? window.cut : (hour + 1) * 60),
   };
 }

@@ -1,12 +1,15 @@
 import type { Db } from '@/database/database';
+import { fixedQuery } from '@/database/fixed-query';
 import type { Feed } from '@/modules/comparison/branch-facts';
 import type { Window } from '@/modules/comparison/windows';
 import { LAST_MINUTE } from '@/time/calendar';
 import { isAfter } from '@/time/wall-clock';
 
+const listFeeds = fixedQuery((db) => db.selectFrom('branch_feeds').selectAll());
+
 /** Each branch's first sale, and what its records are known to cover. */
 export async function loadFeeds(db: Db): Promise<Map<number, Feed>> {
-  const rows = await db.selectFrom('branch_feeds').selectAll().execute();
+  const rows = await listFeeds(db);
   return new Map(
     rows.map((row) => [
       row.branch_id,

@@ -1,25 +1,20 @@
 import type { Day } from '@owner-dashboard/shared';
 import { sql } from 'kysely';
-import { among, inBatches } from '@/database/batches';
+import { inBatches } from '@/database/batches';
 import type { Db } from '@/database/database';
-import { TRADING_DAY_STARTS, type DaySet } from '@/modules/comparison/branch-facts';
+import { TRADING_DAY_STARTS } from '@/modules/comparison/branch-facts';
 import { rangeOf } from '@/time/calendar';
 import { DIMENSION } from './parts';
 import type { SaleRow, SalesTables } from './sales.tables';
 
 // The verdict on a year asks about every day of two years for every branch, so days are kept as bits.
 const BLOCK_DAYS = 30;
-const blockOf = (day: Day): number => Math.floor(day / BLOCK_DAYS);
-const bitOf = (day: Day): number => 1 << (day % BLOCK_DAYS);
+export const blockOf = (day: Day): number => Math.floor(day / BLOCK_DAYS);
+export const bitOf = (day: Day): number => 1 << (day % BLOCK_DAYS);
 const daysIn = (block: number, bits: number): Day[] =>
   rangeOf(block * BLOCK_DAYS, (block + 1) * BLOCK_DAYS - 1).filter((day) => bits & bitOf(day));
 
 type BlockRow = SalesTables['trading_days'];
-
-export interface TradingDays {
-  sold: DaySet;
-  soldLate: DaySet;
-}
 
 function loadBlocks(db: Db, branchIds: readonly number[], blocks: readonly number[]): Promise<BlockRow[]> {
   return db
@@ -28,31 +23,6 @@ function loadBlocks(db: Db, branchIds: readonly number[], blocks: readonly numbe
     .where('block', 'in', blocks)
     .where('branch_id', 'in', branchIds)
     .execute();
-}
-
-/** The days on which each branch sold, good for asking about any day of the given ranges. */
-export async function loadTradingDays(
-  db: Db,
-  branchIds: readonly number[],
-  ranges: readonly { from: Day; to: Day }[],
-): Promise<(branchId: number) => TradingDays> {
-  const blocks = [...new Set(ranges.flatMap(({ from, to }) => rangeOf(blockOf(from), blockOf(to))))];
-  // One row for each branch, since turning a thousand rows into objects costs more than finding them.
-  const { rows } = await sql<{ branch_id: number; bits: string }>`
-    select branch_id, string_agg(block || ',' || sold || ',' || sold_late, ',') as bits from trading_days
-    where block in ${among(blocks)} and branch_id in ${among(branchIds)}
-    group by branch_id`.execute(db);
-  const firstBlock = Math.min(...blocks);
-  const lists = new Map(rows.map(({ branch_id, bits }) => [branch_id, bits]));
-  return (branchId) => {
-    const list = JSON.parse(`[${lists.get(branchId) ?? ''}]`) as number[];
-    const daySet = (column: number): DaySet => {
-      const bits: number[] = [];
-      for (let at = 0; at < list.length; at += 3) bits[(list[at] ?? 0) - firstBlock] = list[at + column] ?? 0;
-      return { has: (day) => ((bits[blockOf(day) - firstBlock] ?? 0) & bitOf(day)) !== 0 };
-    };
-    return { sold: daySet(1), soldLate: daySet(2) };
-  };
 }
 
 export async function lastTradingDay(db: Db, branchId: number, upTo: Day): Promise<Day | null> {

@@ -1,13 +1,12 @@
-import { toRiyals, type Day, type Dirhams, type TileDetail } from '@owner-dashboard/shared';
+import { toRiyals, type Dirhams, type TileDetail } from '@owner-dashboard/shared';
 import type { Compared, Figures } from '@/modules/figures/figures';
+import type { Days } from '@/time/calendar';
 import { isRecorded, money, unrecordedRow } from './page-parts';
 import { answerOn, nothingRecorded, partRows } from './shares';
 import type { TileAnswer } from './tile';
 
 /** A day or a month, as a bar and a row. */
-export interface Stretch {
-  from: Day;
-  to: Day;
+export interface Stretch extends Days {
   amount: Dirhams;
   /** Its name in the series. */
   t: string;

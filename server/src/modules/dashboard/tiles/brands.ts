@@ -1,5 +1,5 @@
 import { defineText, toRiyals } from '@owner-dashboard/shared';
-import { sumOf } from '@/modules/figures/takings';
+import { sumOf } from '@/modules/figures/totals';
 import { answerOn, nothingRecorded, splitRows, shareCaption } from './shares';
 import type { TileDefinition } from './tile';
 

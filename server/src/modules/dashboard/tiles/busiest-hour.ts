@@ -1,5 +1,6 @@
 import { defineText, toRiyals } from '@owner-dashboard/shared';
-import { LAST_MINUTE, rangeOf } from '@/time/calendar';
+import { hourAxis } from '@/modules/figures/line';
+import { isoHour, LAST_MINUTE, rangeOf } from '@/time/calendar';
 import { money, partsText } from './page-parts';
 import { answerOn, nothingRecorded, partRows } from './shares';
 import type { TileDefinition } from './tile';
@@ -43,12 +44,12 @@ export const busiestHourTile: TileDefinition = {
     return answerOn(figures, compared, headline, () => ({
       chart: 'bars',
       series: (busiest ? rangeOf(0, lastHour) : []).map((hour) => ({
-        t: `${String(hour).padStart(2, '0')}:00`,
+        t: isoHour(hour),
         value: toRiyals(hours.find(({ id }) => id === hour)?.amount ?? 0),
         x: hour + 0.5,
         label: marked(hour),
       })),
-      axis: { length: 24, ticks: [0, 6, 12, 18, 24].map((x) => ({ x, label: format.time(x * 60) })) },
+      axis: hourAxis(format),
       rowsTitle: hourText(format).byHour,
       rows: partRows(
         format,

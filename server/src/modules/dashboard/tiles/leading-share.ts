@@ -1,6 +1,6 @@
 import type { TextTable } from '@owner-dashboard/shared';
 import { money } from './page-parts';
-import { answerOn, named, nothingRecorded, splitRows, shareOf, withRest, type Part } from './shares';
+import { answerOn, named, nothingRecorded, splitRows, shareOf, wholeOf, withRest, type Part } from './shares';
 import type { TileDefinition } from './tile';
 
 /** A tile that splits takings by one field of a sale, and leads with the largest part's share. */
@@ -18,7 +18,7 @@ export function leadingShareTile(
       const { takings } = compared.verdict;
       const recorded = await named(figures, await figures.breakdowns.by(dimension, compared.windows.current));
       const parts = withRest(format, recorded, takings);
-      const whole = parts.some(({ amount }) => amount < 0) ? 0 : takings;
+      const whole = wholeOf(parts);
       const withShare = ({ label, amount }: Part): string => {
         const share = shareOf(amount, whole);
         return share === null ? label : `${label} ${format.percent(share)}`;

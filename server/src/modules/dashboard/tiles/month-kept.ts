@@ -1,6 +1,6 @@
 import { COST_CATEGORIES, defineText, toRiyals, type DetailRow, type Dirhams } from '@owner-dashboard/shared';
 import type { Compared, Figures } from '@/modules/figures/figures';
-import { sumOf } from '@/modules/figures/takings';
+import { sumOf } from '@/modules/figures/totals';
 import { costsText } from './costs.text';
 import { commissionIn, platformsText } from './delivery-platforms';
 import { amountRow, money, takingsHeadline, unrecordedRow } from './page-parts';

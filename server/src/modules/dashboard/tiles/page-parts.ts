@@ -1,7 +1,6 @@
 import {
   defineText,
   toRiyals,
-  type Day,
   type DetailRow,
   type Dirhams,
   type Format,
@@ -11,6 +10,7 @@ import type { BranchFacts } from '@/modules/comparison/branch-facts';
 import { takesPart } from '@/modules/comparison/trading';
 import type { Compared, Figures } from '@/modules/figures/figures';
 import type { Bucket } from '@/modules/figures/takings';
+import { overlaps, type Days } from '@/time/calendar';
 import type { TileAnswer } from './tile';
 
 export const partsText = defineText(
@@ -70,17 +70,14 @@ export const unrecordedRow = (format: Format, label: string): DetailRow => ({
 });
 
 /** Days before a scope's first sale, or outside its files, are unknown rather than zero. */
-export function isRecorded(
-  { branches }: Compared,
-  { from, to, amount }: { from: Day; to: Day; amount: Dirhams },
-): boolean {
+export function isRecorded({ branches }: Compared, stretch: Days & { amount: Dirhams }): boolean {
   return (
-    amount !== 0 ||
+    stretch.amount !== 0 ||
     branches.some(
       ({ firstSale, files }) =>
         firstSale !== null &&
-        firstSale.day <= to &&
-        (files.length === 0 || files.some((file) => file.from <= to && from <= file.to)),
+        firstSale.day <= stretch.to &&
+        (files.length === 0 || files.some((file) => overlaps(file, stretch))),
     )
   );
 }

@@ -1,10 +1,10 @@
 import { percentOf, type CostCategory, type DetailRow, type Dirhams } from '@owner-dashboard/shared';
 import type { BranchFacts } from '@/modules/comparison/branch-facts';
 import { missingRecords } from '@/modules/comparison/records';
-import { sumCosts, type CostSum, type Days } from '@/modules/costs/costs.repository';
+import { sumCosts, type CostSum } from '@/modules/costs/costs.repository';
 import type { Compared, Figures } from '@/modules/figures/figures';
-import { sumOf } from '@/modules/figures/takings';
-import { firstDayOf, lastDayOf, monthOf } from '@/time/calendar';
+import { sumOf } from '@/modules/figures/totals';
+import { firstDayOf, lastDayOf, monthOf, type Days } from '@/time/calendar';
 import { costsText } from './costs.text';
 import { money } from './page-parts';
 import { totalOf } from './shares';

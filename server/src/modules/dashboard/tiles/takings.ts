@@ -10,6 +10,7 @@ import { biggestMovers, changeOf, likeForLike } from '@/modules/comparison/verdi
 import type { Window } from '@/modules/comparison/windows';
 import type { Compared, Figures } from '@/modules/figures/figures';
 import { lineFor } from '@/modules/figures/line';
+import { overlaps } from '@/time/calendar';
 import { amountRow, branchRows, comparedHeading, money } from './page-parts';
 import type { TileDefinition } from './tile';
 
@@ -79,7 +80,7 @@ export function calendarNotes(
   const spans: Window[] = earlier ? [current, earlier] : [current];
   const notes = specialDays
     .filter((days) => !(verdict.reason === 'special_days' && verdict.specialDays === days))
-    .filter((days) => spans.some(({ from, to }) => days.from <= to && from <= days.to))
+    .filter((days) => spans.some((span) => overlaps(span, days)))
     .map((days) => text.specialDays(days.label, wording.days(days.from, days.to)));
   const uneven = earlier && earlier.to - earlier.from !== current.to - current.from;
   return uneven ? [...notes, text.leapDay] : notes;

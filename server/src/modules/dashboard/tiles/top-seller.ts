@@ -1,5 +1,5 @@
 import { defineText } from '@owner-dashboard/shared';
-import { sumOf } from '@/modules/figures/takings';
+import { sumOf } from '@/modules/figures/totals';
 import { money } from './page-parts';
 import { answerOn, named, nothingRecorded, totalOf } from './shares';
 import type { TileDefinition } from './tile';
