@@ -80,6 +80,19 @@ test.each([
   }
 });
 
+test("a custom card has Home's figure for every scope and period", async () => {
+  const card = { title: 'Signature plates', source: 'item', names: ['Dish 0', 'Dish 2'] };
+  const { id } = await ok(company.office.post('/office/api/custom-cards', card));
+  expect((await ask('signature plates')).cards[0].value).toBe(300);
+  for (const name of ['', 'Karak House', 'Lusail']) {
+    const scope = name ? await company.scopeOf(name) : 'all';
+    for (const period of PERIODS) {
+      const answer = await ask(`signature plates ${name} ${WORDS[period]}`);
+      expect(answer.cards[0].value).toBe((await company.tile(id, period, scope)).value);
+    }
+  }
+});
+
 test('check 10: a follow-up keeps the scope', async () => {
   const scope = await company.scopeOf('Lusail');
   const answer = await ask(

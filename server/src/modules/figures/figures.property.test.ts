@@ -108,6 +108,19 @@ test.each(['Asia/Qatar', 'Europe/London'])(
         }
 
         const { brands, branches } = await ok(company.phone.get('/company'));
+        for (const { name, sellingToday, needsLook } of branches) {
+          const [sold, soldThen] = plainWindows('today', now).map(([from, to]) =>
+            [...kept.values()].some(
+              (s) =>
+                !s.voided &&
+                s.dirhams > 0 &&
+                BRANCHES[s.branch][0] === name &&
+                from <= s.wall &&
+                s.wall <= to,
+            ),
+          );
+          expect({ sellingToday, needsLook }).toEqual({ sellingToday: sold, needsLook: soldThen && !sold });
+        }
         const scopes = [
           ['all', () => true],
           ...brands.map(({ id, name }) => [`brand:${id}`, (sale) => BRANCHES[sale.branch][1] === name]),
