@@ -2,6 +2,7 @@ import { INBOX_KINDS } from '@owner-dashboard/shared';
 import { newStorage } from '@test/database';
 import { openContext } from '@/config/data-folder';
 import { formatFor } from '@/middleware/locale';
+import { listStaff, setAuthenticator, updateStaff } from '@/modules/access/staff.service';
 import { companyFor, dashboardFor } from '@/modules/dashboard/dashboard.service';
 import { Figures } from '@/modules/figures/figures';
 import { countItems } from '@/modules/inbox/inbox.repository';
@@ -99,4 +100,14 @@ test('a restart fills the gap as if the demo had run throughout, and doubles not
   const { brands, branches } = await stopped.ask(companyFor, 'ar');
   expect([brands.length, branches.length]).toEqual([3, 9]);
   expect([...brands, ...branches].map(({ name }) => name).join()).not.toMatch(/[a-z]/i);
+});
+
+test('a restart lets the printed PIN in again, after a lockout and an authenticator', async () => {
+  const { context } = await startDemo('2027-01-06T13:00:00');
+  const owners = () => context.database.read((db) => listStaff(db, context.clock()));
+  const [{ id }] = await owners();
+  await setAuthenticator(context, id, true);
+  await context.database.write((db) => updateStaff(db, id, { failures: 20 }));
+  await prepareDemo(context);
+  expect(await owners()).toMatchObject([{ locked: false, authenticator: false }]);
 });
