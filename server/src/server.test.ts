@@ -104,6 +104,8 @@ describe("behind the company's proxy", () => {
     expect((await company.newCode()).link).toMatch(
       /^https:\/\/owners\.example\.com\/owners\/pair#[A-Z]{12}$/,
     );
+    const key = await ok(company.office.post('/office/api/integration-keys', { name: 'Kiosks' }));
+    expect(key.address).toBe('https://owners.example.com/owners');
     const { events } = await ok(company.office.get('/office/api/security-log'));
     expect(events.find(({ kind }) => kind === 'signed_in').address).toBe('192.0.2.1');
 

@@ -1,15 +1,14 @@
-import type { ErrorReply, Format } from '@owner-dashboard/shared';
+import type { ErrorReply } from '@owner-dashboard/shared';
 import type { ErrorRequestHandler, Request, RequestHandler, Response } from 'express';
 import type { Logger } from 'winston';
 import { isStorageFailure } from '@/failure';
 import { invalid, notFound, Refusal } from '@/refusal';
 import { MAX_JSON_BYTES } from './bodies';
-import { formatFor, formatOf } from './locale';
+import { ENGLISH, formatOf } from './locale';
 import { serverText } from './server.text';
 
 type Text = ReturnType<typeof serverText>;
 
-const ENGLISH: Format = formatFor({ language: 'en', arabicDigits: false });
 const sent = new WeakMap<Response, Refusal>();
 
 /** Phones are answered in their own language, and Head Office and tills in English. */

@@ -4,7 +4,7 @@ import { invalid } from '@/refusal';
 import { parseDay } from '@/time/calendar';
 import { parseInstant, YEARS } from '@/time/wall-clock';
 
-export const MAX_RECORDS = 1000;
+const MAX_RECORDS = 1000;
 export const MAX_TEXT_LENGTH = 5000;
 
 const OPTIONS: Joi.ValidationOptions = {

@@ -14,7 +14,7 @@ import { parseId, textField, validate } from '@/middleware/validate';
 import { notFound } from '@/refusal';
 import type { Activity } from './activity';
 import { listDevices, revokeDevice } from './devices';
-import { nameField, pinField } from './fields';
+import { pinField } from './fields';
 import { listIntegrationKeys, makeIntegrationKey, revokeIntegrationKey } from './integration-keys';
 import { issuePairingCode } from './pairing.service';
 import { readSecurityLog } from './security-log';
@@ -23,7 +23,7 @@ import { addOwner, listStaff, setActive, setAuthenticator, setPin } from './staf
 const pin = pinField
   .label('The PIN')
   .messages({ 'string.pattern.base': `The PIN must be ${PIN_LENGTH.min} to ${PIN_LENGTH.max} digits` });
-const name = nameField.label('The name');
+const name = textField(100).required().label('The name');
 
 const newStaffSchema = Joi.object<NewStaffRequest>({ name, pin, authenticator: Joi.boolean().strict() });
 const newPinSchema = Joi.object<NewPinRequest>({ pin });
@@ -79,7 +79,7 @@ export function accessRoutes(context: AppContext, activity: Activity, address: s
       response.json({ keys: await database.read(listIntegrationKeys) } satisfies IntegrationKeyList);
     })
     .post('/integration-keys', async (request, response) => {
-      response.json(await makeIntegrationKey(context, validate(newKeySchema, request.body).name));
+      response.json(await makeIntegrationKey(context, validate(newKeySchema, request.body).name, address));
     })
     .post('/integration-keys/:id/revoke', async (request, response) => {
       await database.write((db) => revokeIntegrationKey(db, request.params.id, clock()));

@@ -1,6 +1,5 @@
 import { MIN_PASSWORD_LENGTH, OTP_LENGTH, PIN_LENGTH, toLatinDigits } from '@owner-dashboard/shared';
 import Joi from 'joi';
-import { textField } from '@/middleware/validate';
 
 /** bcrypt ignores whatever follows. */
 const MAX_PASSWORD_BYTES = 72;
@@ -14,8 +13,6 @@ const digitsField = (min: number, max: number): Joi.StringSchema =>
 
 export const pinField = digitsField(PIN_LENGTH.min, PIN_LENGTH.max);
 export const otpField = digitsField(OTP_LENGTH, OTP_LENGTH);
-
-export const nameField = textField(100).required();
 
 export const newPasswordField = Joi.string()
   .required()

@@ -7,9 +7,11 @@ import { toIso, toIsoOrNull } from './instants';
 import { digestOf, newSecret } from './secrets';
 import { logEvent } from './security-log';
 
+/** `address` is where tills reach this server. */
 export function makeIntegrationKey(
   { database, clock }: AppContext,
   name: string,
+  address: string,
 ): Promise<NewIntegrationKey> {
   const [id, key] = [randomUUID(), newSecret()];
   return database.write(async (db) => {
@@ -18,7 +20,7 @@ export function makeIntegrationKey(
       .values({ id, name, key_hash: digestOf(key), created_at: clock() })
       .execute();
     await logEvent(db, clock(), 'key_made', { deviceName: name });
-    return { id, key };
+    return { id, key, address };
   });
 }
 

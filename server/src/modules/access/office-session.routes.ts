@@ -1,12 +1,17 @@
-import type { NewPasswordRequest, OfficeSignInRequest, SetUpRequest } from '@owner-dashboard/shared';
+import {
+  COMPANY_LIMITS,
+  type NewPasswordRequest,
+  type OfficeSignInRequest,
+  type SetUpRequest,
+} from '@owner-dashboard/shared';
 import { Router, type RequestHandler, type Response } from 'express';
 import Joi from 'joi';
 import type { AppContext } from '@/context';
 import { smallJson } from '@/middleware/bodies';
 import { addressOf } from '@/middleware/origin';
-import { validate } from '@/middleware/validate';
+import { textField, validate } from '@/middleware/validate';
 import { isTimeZone } from '@/time/wall-clock';
-import { nameField, newPasswordField } from './fields';
+import { newPasswordField } from './fields';
 import type { Guards } from './guards';
 import { clearOfficeCookie, officeTokenOf, setOfficeCookie } from './office-cookie';
 import {
@@ -20,7 +25,7 @@ import {
 
 const setUpSchema = Joi.object<SetUpRequest>({
   token: Joi.string().allow('').default(''),
-  companyName: nameField.label('The company name'),
+  companyName: textField(COMPANY_LIMITS.nameLength).required().label('The company name'),
   timeZone: Joi.string().custom((zone: string, helpers) =>
     isTimeZone(zone) ? zone : helpers.message({ custom: 'The time zone must be one such as Asia/Qatar' }),
   ),

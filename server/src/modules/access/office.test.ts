@@ -1,3 +1,4 @@
+import { COMPANY_LIMITS } from '@owner-dashboard/shared';
 import { OFFICE_LOGIN, ok } from '@test/client';
 import { startCompany, startEmptyServer } from '@test/company';
 import { atOnce, inTurn, MINUTE, outcomeOf, tally } from '@test/owners';
@@ -45,6 +46,9 @@ describe('a server that is not set up', () => {
     expect(tally(await atOnce(3, () => setUp()))).toEqual({ 200: 1, '409 conflict': 2 });
     expect(await issueSetupToken(server.context)).toBeNull();
   });
+
+  test('takes as long a company name as the form and a rename do', () =>
+    ok(setUp({ companyName: 'x'.repeat(COMPANY_LIMITS.nameLength) })));
 
   test('has a link that lapses after a day', async () => {
     server.moveClock(1440 * MINUTE);

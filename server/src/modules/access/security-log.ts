@@ -1,8 +1,8 @@
 import type { SecurityEventKind, SecurityLogPage } from '@owner-dashboard/shared';
 import type { Db } from '@/database/database';
+import { PAGE_SIZE } from '@/database/keyset';
 import { toIso } from './instants';
 
-const PAGE_SIZE = 50;
 const EVENTS_KEPT = 100_000;
 
 const SUMMARIES: Record<SecurityEventKind, string> = {

@@ -135,7 +135,7 @@ export type SecurityEventKind =
   | 'key_made'
   | 'key_revoked';
 
-export interface SecurityEvent {
+interface SecurityEvent {
   id: string;
   at: string;
   kind: SecurityEventKind;
@@ -175,4 +175,6 @@ export interface IntegrationKeyList {
 export interface NewIntegrationKey {
   id: string;
   key: string;
+  /** The server's public address, which `/records/…` follows. */
+  address: string;
 }

@@ -1,5 +1,5 @@
 /** An answer that an owner gave a thumbs-down. */
-export interface FlaggedAnswer {
+interface FlaggedAnswer {
   id: string;
   question: string;
   answer: string;
