@@ -6,10 +6,12 @@ import {
   type OfficeInboxItem,
 } from '@owner-dashboard/shared';
 import type { Db } from '@/database/database';
+import { formatFor } from '@/middleware/locale';
 import { requireCompany } from '@/modules/company/company.repository';
 import { loadDirectory } from '@/modules/company/directory';
-import { utcOffsetAt } from '@/time/wall-clock';
+import { momentOf, utcOffsetAt } from '@/time/wall-clock';
 import type { Content, Drawer, InboxRow } from './inbox.tables';
+import { inboxText } from './inbox.text';
 
 export const contentOf = (row: InboxRow): Content => JSON.parse(row.content) as Content;
 
@@ -38,16 +40,21 @@ export interface InboxView {
 }
 
 /** Turns stored items into the wire's, with branch names in the reader's language. */
-export async function inboxView(db: Db, language: Language): Promise<InboxView> {
+export async function inboxView(db: Db, language: Language, arabicDigits = false): Promise<InboxView> {
   const { timeZone } = await requireCompany(db);
   const { branches } = await loadDirectory(db, language);
+  const text = inboxText(formatFor({ language, arabicDigits }));
+  const wordsOf = ({ title, body, correctsItemOf }: Content): Pick<InboxItem, 'title' | 'body'> => {
+    if (correctsItemOf === undefined) return { title, body };
+    const why = text.changedSinceHandled(momentOf(correctsItemOf, timeZone).day);
+    return { title: text.corrected(title), body: `${why}\n\n${body}`.trim() };
+  };
   const forPhone = (row: InboxRow): InboxItem => {
     const content = contentOf(row);
     return {
       id: row.id,
       kind: row.kind,
-      title: content.title,
-      body: content.body,
+      ...wordsOf(content),
       branchId: row.branch_id === null ? null : String(row.branch_id),
       branchName: branches.find(({ id }) => id === row.branch_id)?.label ?? null,
       createdAt: new Date(row.created_at).toISOString(),

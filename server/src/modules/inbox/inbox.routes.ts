@@ -18,11 +18,11 @@ export function inboxRoutes({ database, clock }: AppContext): ModuleRoutes {
     (shape: keyof InboxView): RequestHandler =>
     async (request, response) => {
       const { cursor, ...filter } = validate(listSchema, request.query);
-      const { language } = shape === 'forPhone' ? formatOf(request) : ENGLISH;
+      const { language, arabicDigits } = shape === 'forPhone' ? formatOf(request) : ENGLISH;
       const page = await database.read(async (db) => {
         const found = await listRows(db, filter, PAGE_SIZE + 1, cursor);
         const { rows, nextCursor } = pageOf(found, (row) => [row.created_at, row.sequence]);
-        const view = await inboxView(db, language);
+        const view = await inboxView(db, language, arabicDigits);
         return { items: rows.map((row) => view[shape](row)), nextCursor };
       });
       response.json(page);
@@ -37,7 +37,7 @@ export function inboxRoutes({ database, clock }: AppContext): ModuleRoutes {
       const format = formatOf(request);
       const item = await database[change ? 'write' : 'read'](async (db) => {
         const row = await requireItem(db, request.params.id, format);
-        const view = await inboxView(db, format.language);
+        const view = await inboxView(db, format.language, format.arabicDigits);
         return view.forPhone(change ? await change(db, row, request, format) : row);
       });
       response.json(item);

@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
-  defineText,
   isReasonEnough,
-  REASON_LENGTH,
   type Format,
   type InboxDecision,
   type InboxKind,
@@ -12,20 +10,11 @@ import type { Db } from '@/database/database';
 import { checkBranchId } from '@/modules/company/branch-check';
 import { BranchFinder, type BranchName } from '@/modules/company/branch-finder';
 import { conflict, invalid, notFound } from '@/refusal';
+import { raiseCorrection } from './corrections';
 import { isMoney } from './inbox-view';
 import { findRows, insertRow, updateRow } from './inbox.repository';
 import type { Content, Drawer, InboxRow } from './inbox.tables';
-
-const inboxText = defineText(
-  (f) => ({
-    unknown: 'That item is not in the inbox.',
-    needsReason: `A money item needs a reason of at least ${f.number(REASON_LENGTH.min)} characters.`,
-  }),
-  (f) => ({
-    unknown: 'هذا البند غير موجود في الوارد.',
-    needsReason: `يحتاج البند المالي إلى سبب من ${f.number(REASON_LENGTH.min)} أحرف على الأقل.`,
-  }),
-);
+import { inboxText } from './inbox.text';
 
 /** A checked item, from the restaurant system or Head Office. */
 export interface Item {
@@ -103,6 +92,7 @@ export async function storeItems(
       ? await replace(db, known, said, `items[${index}]`)
       : await insertRow(db, { id, ...said });
     if (row) stored.set(id, row);
+    if (row && known) await raiseCorrection(db, known, row, now);
     outcome[row ? (known ? 'updated' : 'added') : 'unchanged']++;
   }
   return outcome;

@@ -16,6 +16,8 @@ export interface Content {
   markedMoney: boolean;
   dayClose: Drawer | null;
   review: Review | null;
+  /** Only on a correction, which the server raises: the `created_at` of the handled item that changed. */
+  correctsItemOf?: number;
 }
 
 export interface InboxTables {

@@ -115,6 +115,88 @@ test('paging gives each item once, newest first, while more arrive', async () =>
   expect(times).toEqual([...times].sort().reverse());
 });
 
+describe('a handled item that is sent again', () => {
+  const openFor = async (title, headers = {}) => {
+    const { items } = await ok(company.phone.get('/inbox?status=open', { headers }));
+    return items.filter((item) => item.title.endsWith(title));
+  };
+  const drawer = (title, counted, rest = {}) => ({
+    ...close(title, counted),
+    title,
+    branch: 'North',
+    createdAt: '2027-01-02T23:50',
+    ...rest,
+  });
+
+  test('with a drawer that is now short comes back as a new item, and keeps its own status', async () => {
+    await ok(send(drawer('Friday close', 2840.1)));
+    await ok(handle('Friday close', 'All there'));
+    const before = await company.dashboard();
+    const corrected = drawer('Friday close', 2340.1);
+    expect(await ok(send(corrected))).toEqual({ added: 0, updated: 1, unchanged: 0 });
+    await ok(send(corrected));
+
+    const after = await company.dashboard();
+    expect([after.unread, after.inboxSequence]).toEqual([before.unread + 1, before.inboxSequence + 1]);
+    const [newest] = (await ok(company.phone.get('/inbox'))).items;
+    expect(newest).toMatchObject({
+      title: 'Corrected: Friday close',
+      body: 'This item of 2 January was changed after it was marked handled.',
+      branchName: 'North',
+      status: 'open',
+      read: false,
+      dayClose: { difference: -500 },
+    });
+    expect((await handle(newest.id)).status).toBe(400);
+    expect(await read('Friday close')).toMatchObject({ status: 'handled', handledReason: 'All there' });
+    expect(await openFor('Friday close', { 'Accept-Language': 'ar-u-nu-arab' })).toMatchObject([
+      { title: 'تصحيح: Friday close', body: expect.stringContaining('٢ يناير') },
+    ]);
+  });
+
+  test('has one open correction at a time, and every reason stays', async () => {
+    await ok(send(drawer('Sunday close', 2800.1)));
+    await ok(handle('Sunday close', 'Change given twice'));
+    await ok(send(drawer('Sunday close', 2700.1), drawer('Sunday close', 2600.1)));
+    const [first, ...others] = await openFor('Sunday close');
+    expect([first.dayClose.difference, others]).toEqual([-240, []]);
+
+    await ok(handle(first.id, 'Paid to the baker'));
+    await ok(send(drawer('Sunday close', 2840.1)));
+    expect(await openFor('Sunday close')).toMatchObject([{ dayClose: { difference: 0 } }]);
+    expect(await read(first.id)).toMatchObject({
+      handledReason: 'Paid to the baker',
+      dayClose: { difference: -240 },
+    });
+    expect((await read('Sunday close')).handledReason).toBe('Change given twice');
+  });
+
+  test('with other words, or with a drawer that still balances, raises nothing', async () => {
+    await ok(send(drawer('Monday close', 2800), drawer('Tuesday close', 2840.1)));
+    await ok(handle('Monday close', 'Counted twice, fine'));
+    await ok(handle('Tuesday close'));
+    const { inboxSequence } = await company.dashboard();
+    const resent = await ok(
+      send(
+        drawer('Monday close', 2800, { title: 'Monday night', body: 'Counted by the manager' }),
+        drawer('Tuesday close', 0, { dayClose: { float: 500, expected: 3000, counted: 3000 } }),
+      ),
+    );
+    expect([resent.updated, (await company.dashboard()).inboxSequence]).toEqual([2, inboxSequence]);
+  });
+
+  test('as a request for money is put to the owner again, and to Head Office only once', async () => {
+    const bread = note('bread', { kind: 'review', title: 'Burnt bread', review: { stars: 3 } });
+    await ok(send(bread));
+    await ok(handle('bread'));
+    await ok(send({ ...bread, needsDesktopApproval: true }));
+    expect(await openFor('Burnt bread')).toMatchObject([
+      { kind: 'money_note', review: null, approval: null },
+    ]);
+    expect((await read('bread')).approval).toBe('pending');
+  });
+});
+
 test('a review of markup, emoji and two languages comes back whole', async () => {
   const text = `<b>"it's"</b> 😀 ممتاز `.padEnd(5000, 'x');
   await ok(
