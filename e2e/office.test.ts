@@ -179,6 +179,7 @@ test('a new key works, shows its last refusal, and stops when revoked', async ()
   await press('New key');
   await submit('Make key', { Name: 'Kiosks' });
   const kiosk = company.as({ Authorization: `Bearer ${await field('Integration key').inputValue()}` });
+  expect(await field('Address for sales').inputValue()).toBe(`${company.url}/records/sales`);
   await submit('Done');
   const { data } = await kiosk.post('/records/sales', { sales: [{ id: 1 }] });
   await page.reload();

@@ -13,8 +13,8 @@ import {
   useMediaQuery,
 } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
-import { NavLink, Outlet } from 'react-router';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { NavLink, Outlet, useLocation } from 'react-router';
 import { useCompany } from '../context/CompanyContext';
 import { MENU } from '../pages';
 import { api } from '../services/api';
@@ -78,6 +78,9 @@ function Sidebar({ onChoose }: { onChoose(): void }): ReactElement {
 export function Layout(): ReactElement {
   const wide = useMediaQuery((theme) => theme.breakpoints.up('md'), { noSsr: true });
   const [open, setOpen] = useState(false);
+  const { pathname } = useLocation();
+  // Pages share the window's scroll, so a long list would otherwise open where the last page was left.
+  useLayoutEffect(() => void window.scrollTo(0, 0), [pathname]);
   return (
     <Box sx={{ display: 'flex' }}>
       <Drawer

@@ -83,7 +83,7 @@ export function CostsPage(): ReactElement {
       }
     >
       <TextField
-        label="Only this month"
+        label="Show one month"
         type="month"
         size="small"
         placeholder="YYYY-MM"

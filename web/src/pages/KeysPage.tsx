@@ -1,5 +1,5 @@
 import type { IntegrationKey, IntegrationKeyList, NewIntegrationKey } from '@owner-dashboard/shared';
-import { Chip, Typography } from '@mui/material';
+import { Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { ConfirmButton } from '../components/ConfirmButton';
 import { Copyable } from '../components/Copyable';
@@ -11,18 +11,19 @@ import { Loaded } from '../components/Loaded';
 import { NoticeDialog } from '../components/NoticeDialog';
 import { Page } from '../components/Section';
 import { Time } from '../components/Time';
+import { TimeChip } from '../components/TimeChip';
 import { UserText } from '../components/UserText';
 import { useResource } from '../hooks/server';
 import { post } from '../services/api';
 
 function NewKeyDialog(): ReactElement {
-  const shownOnce = ({ key }: NewIntegrationKey): ReactElement => (
+  const shownOnce = ({ key, address }: NewIntegrationKey): ReactElement => (
     <NoticeDialog title="Copy the key now">
       <Typography>
         It is shown only once. The system sends it as “Authorization: Bearer KEY” when it posts records.
       </Typography>
       <Copyable label="Integration key" value={key} />
-      <Copyable label="Address for sales" value={new URL('../records/sales', location.href).href} />
+      <Copyable label="Address for sales" value={`${address}/records/sales`} />
     </NoticeDialog>
   );
   return (
@@ -51,16 +52,7 @@ function lastRefusal({ lastRefusal: refusal }: IntegrationKey): ReactElement | s
 }
 
 function revoke(key: IntegrationKey): ReactElement {
-  if (key.revokedAt)
-    return (
-      <Chip
-        label={
-          <>
-            Revoked <Time at={key.revokedAt} />
-          </>
-        }
-      />
-    );
+  if (key.revokedAt) return <TimeChip what="Revoked" at={key.revokedAt} />;
   return (
     <ConfirmButton
       label="Revoke"

@@ -1,3 +1,4 @@
+import type { ErrorReply } from '@owner-dashboard/shared';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import axios, { isAxiosError } from 'axios';
 
@@ -6,13 +7,8 @@ export const api = axios.create({ baseURL: 'api', timeout: 30_000 });
 export const post = async <Reply = void>(path: string, body: object = {}): Promise<Reply> =>
   (await api.post<Reply>(path, body)).data;
 
-interface Refusal {
-  error: string;
-  message: string;
-}
-
 /** The server's own refusal, or null for a failure on the way to it. */
-export function refusalOf<Body extends Refusal = Refusal>(error: unknown): Body | null {
+export function refusalOf<Body extends ErrorReply = ErrorReply>(error: unknown): Body | null {
   const body = isAxiosError<Body | undefined>(error) ? error.response?.data : undefined;
   return typeof body?.message === 'string' ? body : null;
 }

@@ -1,4 +1,10 @@
-import type { Names, OfficeBranch, OfficeBrand, OfficeDirectory } from '@owner-dashboard/shared';
+import type {
+  BranchChange,
+  Names,
+  OfficeBranch,
+  OfficeBrand,
+  OfficeDirectory,
+} from '@owner-dashboard/shared';
 import { Chip, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { ConfirmButton } from '../../components/ConfirmButton';
@@ -29,7 +35,7 @@ function BrandDialog({ brand }: { brand?: OfficeBrand }): ReactElement {
 
 function BranchActions({ branch, brands }: { branch: OfficeBranch; brands: OfficeBrand[] }): ReactElement {
   const { today } = useCompany();
-  const send = (change: object): Promise<unknown> => api.patch(`/branches/${branch.id}`, change);
+  const send = (change: BranchChange): Promise<unknown> => api.patch(`/branches/${branch.id}`, change);
   const edit = (
     <FormDialog
       title="Edit this branch"

@@ -1,4 +1,9 @@
-import { COMPANY_LIMITS, type NewPasswordRequest, type OfficeCompany } from '@owner-dashboard/shared';
+import {
+  COMPANY_LIMITS,
+  type CompanyChange,
+  type NewPasswordRequest,
+  type OfficeCompany,
+} from '@owner-dashboard/shared';
 import { Box, Card, Divider, Stack, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import { ConfirmButton } from '../../components/ConfirmButton';
@@ -16,7 +21,7 @@ import { useAction, useResource } from '../../hooks/server';
 import { api, post } from '../../services/api';
 import { shrinkLogo } from './logo';
 
-const change = (body: object): Promise<unknown> => api.patch('/company', body);
+const change = (body: CompanyChange): Promise<unknown> => api.patch('/company', body);
 
 function Setting({
   label,

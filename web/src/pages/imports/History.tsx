@@ -38,8 +38,8 @@ function undo(run: ImportRun): ReactElement | null {
   if (isBusy(run) || run.state === 'undone') return null;
   return (
     <ConfirmButton label="Undo" question="Undo this import?" send={() => post(`/imports/${run.id}/undo`)}>
-      The sales that <UserText>{run.fileName}</UserText> brought in will leave every figure. You can import
-      the file again later.
+      The sales that <UserText>{run.fileName}</UserText> brought in will leave every figure, and any that it
+      replaced or changed will come back as they were. You can import the file again later.
     </ConfirmButton>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { Facts } from '../../components/Facts';
 import { Time } from '../../components/Time';
+import { TimeChip } from '../../components/TimeChip';
 import { UserText } from '../../components/UserText';
 import { post } from '../../services/api';
 import { format } from '../../services/format';
@@ -63,21 +64,10 @@ function Content({ item }: { item: OfficeInboxItem }): ReactElement {
 }
 
 function Decision({ item }: { item: OfficeInboxItem }): ReactElement {
-  if (item.approval !== 'pending') {
-    const approved = item.approval === 'approved';
-    return (
-      <Chip
-        color={approved ? 'success' : 'error'}
-        label={
-          <>
-            {approved ? 'Approved' : 'Declined'} <Time at={item.decidedAt} />
-          </>
-        }
-      />
-    );
-  }
+  if (item.approval === 'approved') return <TimeChip color="success" what="Approved" at={item.decidedAt} />;
+  if (item.approval === 'declined') return <TimeChip color="error" what="Declined" at={item.decidedAt} />;
   const decide = (approval: InboxDecision['approval']) => (): Promise<void> =>
-    post(`/inbox/${item.id}/decision`, { approval, revision: item.revision });
+    post(`/inbox/${encodeURIComponent(item.id)}/decision`, { approval, revision: item.revision });
   const subject = (
     <>
       <Content item={item} />

@@ -1,26 +1,17 @@
 import type { DeviceList, PairedDevice } from '@owner-dashboard/shared';
-import { Chip } from '@mui/material';
 import type { ReactElement } from 'react';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { DataTable } from '../../components/DataTable';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Section';
 import { Time } from '../../components/Time';
+import { TimeChip } from '../../components/TimeChip';
 import { UserText } from '../../components/UserText';
 import { useResource } from '../../hooks/server';
 import { post } from '../../services/api';
 
 function signOut(phone: PairedDevice): ReactElement {
-  if (phone.revokedAt)
-    return (
-      <Chip
-        label={
-          <>
-            Signed out <Time at={phone.revokedAt} />
-          </>
-        }
-      />
-    );
+  if (phone.revokedAt) return <TimeChip what="Signed out" at={phone.revokedAt} />;
   return (
     <ConfirmButton
       label="Sign out"
