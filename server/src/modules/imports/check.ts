@@ -1,5 +1,7 @@
 import { toRiyals, type Day, type ImportOptions, type ImportSummary } from '@owner-dashboard/shared';
+import { sql } from 'kysely';
 import type { AppContext } from '@/context';
+import { inBatches } from '@/database/batches';
 import type { Database, Db } from '@/database/database';
 import { BranchFinder, type BranchName } from '@/modules/company/branch-finder';
 import { listBranches, requireCompany } from '@/modules/company/company.repository';
@@ -11,14 +13,9 @@ import { Refusal } from '@/refusal';
 import { isoDay } from '@/time/calendar';
 import { momentOf } from '@/time/wall-clock';
 import { quoted, unreadable } from './reading/cells';
+import { assembleSales, type FileSales } from './reading/file-sales';
 import { Staging } from './reading/staging';
-import {
-  assembleSales,
-  readFile,
-  showingColumns,
-  type FileTotals,
-  type ReadFile,
-} from './reading/till-export';
+import { readFile, showingColumns, type ReadFile } from './reading/till-export';
 import { loadLayouts } from './runs';
 
 /** One of a file's branches. `id` is null until a new one is made. */
@@ -29,8 +26,7 @@ export interface Place {
 }
 
 /** A file that has been read whole and found sound, with what storing it would do. */
-export interface CheckedFile extends ReadFile, FileTotals {
-  staging: Staging;
+export interface CheckedFile extends ReadFile, FileSales {
   places: Place[];
   /** The imports that stood when it was checked. */
   layouts: Map<number, string>;
@@ -87,48 +83,67 @@ async function findPlaces(
 
 type Unplanned = Omit<CheckedFile, 'clashes' | 'summary'>;
 
+/** For one branch, how many sales that are not void each source holds on each of these days, in order of day. */
+async function storedOn(
+  db: Db,
+  branchId: number,
+  days: Day[],
+): Promise<(Pick<SaleRow, 'day' | 'import_id'> & { sales: number })[]> {
+  const sources = [];
+  for (const batch of inBatches(days)) {
+    sources.push(
+      ...(await db
+        .selectFrom('sales')
+        .select(['day', 'import_id', sql<number>`sum(1 - voided)`.as('sales')])
+        .where('day', 'in', batch)
+        .where('branch_id', '=', branchId)
+        .groupBy(['day', 'import_id'])
+        .orderBy('day')
+        .execute()),
+    );
+  }
+  return sources;
+}
+
+/** `overlaps` is whether anything, even a void, is stored for the file's branches and days. */
 async function findClashes(
   db: Db,
   file: Unplanned,
   replace: boolean,
-): Promise<Pick<CheckedFile, 'clashes'> & { removed: number }> {
+): Promise<Pick<CheckedFile, 'clashes'> & { removed: number; overlaps: boolean }> {
   const clashes = [];
-  let removed = 0;
+  let [removed, overlaps] = [0, false];
   for (const [place, { id: branchId, name }] of file.places.entries()) {
     if (branchId === null) continue;
-    for (const day of file.days.get(place) ?? []) {
-      const sources = await db
-        .selectFrom('sales')
-        .select(({ fn }) => ['import_id', fn.countAll<number>().as('sales')])
-        .where((where) => where.and({ day, branch_id: branchId, voided: 0 }))
-        .groupBy('import_id')
-        .execute();
-      const foreign = sources.filter((source) => isForeign(source, file.layout, file.layouts));
-      if (foreign.length === 0) continue;
-      if (!replace) {
-        const source = foreign.some(({ import_id }) => import_id === null)
-          ? 'the live feed'
-          : 'a file of another layout';
-        throw unreadable(
-          `${quoted(name)} already has sales on ${isoDay(day)} from ${source}, which this file could double; replace them, or leave that day out.`,
-          { option: 'replace' },
-        );
-      }
-      clashes.push({ branchId, day });
-      for (const { sales } of foreign) removed += sales;
+    const sources = await storedOn(db, branchId, [...(file.days.get(place) ?? [])]);
+    overlaps ||= sources.length > 0;
+    const foreign = sources.filter(
+      (source) => source.sales > 0 && isForeign(source, file.layout, file.layouts),
+    );
+    const [first] = foreign;
+    if (first && !replace) {
+      const live = foreign.some(({ day, import_id }) => day === first.day && import_id === null);
+      throw unreadable(
+        `${quoted(name)} already has sales on ${isoDay(first.day)} from ${live ? 'the live feed' : 'a file of another layout'}, which this file could double; replace them, or leave that day out.`,
+        { option: 'replace' },
+      );
     }
+    for (const day of new Set(foreign.map((source) => source.day))) clashes.push({ branchId, day });
+    for (const { sales } of foreign) removed += sales;
   }
-  return { clashes, removed };
+  return { clashes, removed, overlaps };
 }
 
 /** A void is stored, so that an older download cannot revive its sale, but counts only where it cancels one. */
 async function countChanges(
   db: Db,
   file: Unplanned,
+  overlaps: boolean,
 ): Promise<Pick<ImportSummary, 'added' | 'updated' | 'unchanged' | 'skipped'>> {
   const counts = { added: 0, updated: 0, unchanged: 0, skipped: file.skipped };
+  if (!overlaps) return { ...counts, added: file.count - file.voids, skipped: file.skipped + file.voids };
   const rowOf = await previewSaleRows(db);
-  for (const batch of file.staging.batches()) {
+  for (const batch of file.batches()) {
     const sales = batch.map(({ day, place, receipt }) => {
       const branchId = file.places[place]?.id ?? null;
       return { receipt, key: branchId === null ? null : saleKey(day, branchId, receipt) };
@@ -150,13 +165,13 @@ async function countChanges(
 }
 
 async function plan(db: Db, file: Unplanned, options: ImportOptions, today: Day): Promise<CheckedFile> {
-  const { clashes, removed } = await findClashes(db, file, options.replace ?? false);
+  const { clashes, removed, overlaps } = await findClashes(db, file, options.replace ?? false);
   const namesOf = (places: Place[]): string[] =>
     places.map(({ name }) => name).sort((a, b) => a.localeCompare(b, 'en'));
   const future =
     file.last.day > today ? ['Some sales are dated after today; check the order of day and month.'] : [];
   const summary: ImportSummary = {
-    ...(await countChanges(db, file)),
+    ...(await countChanges(db, file, overlaps)),
     removed,
     takings: toRiyals(file.takings),
     firstDay: isoDay(file.firstDay),
@@ -180,7 +195,7 @@ export async function withCheckedFile<Result>(
   const staging = new Staging();
   const check = async (read: ReadFile): Promise<CheckedFile> => {
     const { places, numbers } = await findPlaces(database, read.spellings);
-    const file = { ...read, ...assembleSales(read, numbers, options, timeZone, staging), staging, places };
+    const file = { ...read, ...assembleSales(read, numbers, options, timeZone, staging), places };
     const today = momentOf(clock(), timeZone).day;
     return database.read(async (db) => plan(db, { ...file, layouts: await loadLayouts(db) }, options, today));
   };

@@ -113,15 +113,18 @@ export async function inSteps(
     return numUpdatedRows > 0;
   };
   let percent = 0;
+  let pause: Promise<void> | undefined;
   const step: Step = async (work, reached = percent) => {
     percent = Math.min(99, Math.floor(reached));
+    await pause;
     const result = await database.write(async (db) => {
       if (!(await update(db, { percent })))
         throw conflict('This import stalled and another took its place; run it again.');
       return work(db);
     });
     watcher.onProgress?.(percent);
-    await sleep(PAUSE_MS);
+    // The job makes its next write ready meanwhile.
+    pause = sleep(PAUSE_MS);
     return result;
   };
   try {

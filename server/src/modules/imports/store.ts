@@ -11,8 +11,7 @@ import { LAST_MINUTE } from '@/time/calendar';
 import { momentOf } from '@/time/wall-clock';
 import { isForeign, settleBranches, type CheckedFile } from './check';
 import { journalRow, writeJournal } from './journal';
-import type { StagedSale } from './reading/staging';
-import { BATCH_SIZE } from './reading/till-export';
+import { BATCH_SIZE, type FileSale } from './reading/file-sales';
 import { describeRun, inSteps, loadLayouts, takeTurn, thisProcess, type RunRow, type Watcher } from './runs';
 import { withdraw } from './undo';
 
@@ -99,21 +98,21 @@ async function removeSales(db: Db, importId: number, keys: string[]): Promise<vo
   );
 }
 
-async function storeBatch(db: Db, run: RunRow, file: CheckedFile, batch: StagedSale[]): Promise<void> {
-  const sales = batch.map(({ place, receipt }) => ({
-    branch: '',
-    ...file.places[place]?.spelling,
-    ...receipt,
-  }));
+async function storeBatch(db: Db, run: RunRow, file: CheckedFile, batch: FileSale[]): Promise<void> {
+  const sales = batch.map(({ place, receipt }) => Object.assign(receipt, file.places[place]?.spelling));
   const { rows, stored } = await storeSales(db, sales, { receivedAt: run.started_at, importId: run.id });
   await writeJournal(
     db,
     rows.map((row) => journalRow(run.id, row.key, row, stored.get(row.key))),
   );
-  const days = new Map(
-    rows.map(({ day, branch_id }) => [`${day} ${branch_id}`, { day, branch_id, import_id: run.id }]),
+  // A batch is in order of day and branch.
+  const firsts = rows.filter(
+    (row, at) => row.day !== rows[at - 1]?.day || row.branch_id !== rows[at - 1]?.branch_id,
   );
-  await markDays(db, [...days.values()]);
+  await markDays(
+    db,
+    firsts.map(({ day, branch_id }) => ({ day, branch_id, import_id: run.id })),
+  );
 }
 
 /** Earlier tries at the same sales for the same branches, which stopped part of the way. */
@@ -143,7 +142,7 @@ export async function storeFile(
       for (const keys of inBatches(await database.read((db) => foreignKeys(db, file, clash)), BATCH_SIZE))
         await step((db) => removeSales(db, run.id, keys), after(keys.length));
     }
-    for (const batch of file.staging.batches())
+    for (const batch of file.batches())
       await step((db) => storeBatch(db, run, file, batch), after(batch.length));
 
     // This run now holds all that those tries stored, and takes their place in the history.

@@ -7,7 +7,7 @@ import { conflict } from '@/refusal';
 import { isForeign } from './check';
 import type { JournalRow } from './imports.tables';
 import { journalKeys, journalRow, replay, takeHistories, writeJournal } from './journal';
-import { BATCH_SIZE } from './reading/till-export';
+import { BATCH_SIZE } from './reading/file-sales';
 import {
   describeRun,
   inSteps,

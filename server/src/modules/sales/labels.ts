@@ -4,7 +4,8 @@ import { foldName } from '@/modules/company/names';
 import { DIMENSION } from './parts';
 
 /** The dimensions whose keys are names that tills choose. */
-export type NamedDimension = 'payment' | 'orderType' | 'deliveryApp' | 'item';
+export const NAMED_DIMENSIONS = ['payment', 'orderType', 'deliveryApp', 'item'] as const;
+export type NamedDimension = (typeof NAMED_DIMENSIONS)[number];
 
 export interface Label {
   id: number;
@@ -19,11 +20,11 @@ async function addLabel(db: Db, label: { dimension: number; folded: string; name
 export async function labelIds(
   db: Db,
   named: NamedDimension,
-  spellings: Iterable<string>,
+  spellings: ReadonlySet<string>,
 ): Promise<Map<string, number>> {
   const dimension = DIMENSION[named];
   const ids = new Map<string, number>();
-  for (const batch of inBatches([...new Set(spellings)])) {
+  for (const batch of inBatches([...spellings])) {
     const wanted = batch.map((name) => ({ name, folded: foldName(name) }));
     const rows = await db
       .selectFrom('labels')

@@ -4,7 +4,7 @@ import { BranchFinder, type BranchName } from '@/modules/company/branch-finder';
 import { requireCompany } from '@/modules/company/company.repository';
 import { foldName } from '@/modules/company/names';
 import { momentOf } from '@/time/wall-clock';
-import { labelIds, listLabels, type NamedDimension } from './labels';
+import { labelIds, listLabels, NAMED_DIMENSIONS, type NamedDimension } from './labels';
 import { DIMENSION, QUANTITY_SCALE, type Part } from './parts';
 import type { SaleRow } from './sales.tables';
 
@@ -38,29 +38,22 @@ export function saleKey(day: Day, branchId: number, sale: Pick<Sale, 'id' | 'til
 type LabelId = (dimension: NamedDimension, name: string) => number;
 
 async function labelsFor(db: Db, sales: readonly Sale[]): Promise<LabelId> {
-  const ids = {
-    payment: await labelIds(
-      db,
-      'payment',
-      sales.flatMap((sale) => sale.payments?.map(({ method }) => method) ?? []),
-    ),
-    orderType: await labelIds(
-      db,
-      'orderType',
-      sales.flatMap((sale) => sale.orderType ?? []),
-    ),
-    deliveryApp: await labelIds(
-      db,
-      'deliveryApp',
-      sales.flatMap((sale) => sale.deliveryApp ?? []),
-    ),
-    item: await labelIds(
-      db,
-      'item',
-      sales.flatMap((sale) => sale.lines?.map(({ item }) => item) ?? []),
-    ),
+  const names = {
+    payment: new Set<string>(),
+    orderType: new Set<string>(),
+    deliveryApp: new Set<string>(),
+    item: new Set<string>(),
   };
-  return (dimension, name) => ids[dimension].get(name) ?? 0;
+  for (const { payments = [], orderType, deliveryApp, lines = [] } of sales) {
+    for (const { method } of payments) names.payment.add(method);
+    if (orderType !== undefined) names.orderType.add(orderType);
+    if (deliveryApp !== undefined) names.deliveryApp.add(deliveryApp);
+    for (const { item } of lines) names.item.add(item);
+  }
+  const ids = new Map<NamedDimension, Map<string, number>>();
+  for (const dimension of NAMED_DIMENSIONS)
+    ids.set(dimension, await labelIds(db, dimension, names[dimension]));
+  return (dimension, name) => ids.get(dimension)?.get(name) ?? 0;
 }
 
 type SaleContent = Omit<Sale, keyof BranchName>;
@@ -94,8 +87,11 @@ export async function toSaleRows(db: Db, sales: readonly Sale[], source: Source)
   const finder = await BranchFinder.load(db);
   const idOf = await labelsFor(db, sales);
   const rows: SaleRow[] = [];
+  let branchId = 0;
   for (const [index, sale] of sales.entries()) {
-    const branchId = await finder.findOrCreate(sale, `sales[${index}].branch`);
+    const last = sales[index - 1];
+    if (sale.branch !== last?.branch || sale.brand !== last.brand)
+      branchId = await finder.findOrCreate(sale, `sales[${index}].branch`);
     const { day, minute } = momentOf(sale.at, timeZone);
     rows.push({
       key: saleKey(day, branchId, sale),
@@ -116,7 +112,7 @@ export async function toSaleRows(db: Db, sales: readonly Sale[], source: Source)
 /** Gives the row that a sale would put in place of a stored one, without making any label. */
 export async function previewSaleRows(db: Db): Promise<(sale: SaleContent, stored: SaleRow) => SaleRow> {
   const ids = new Map<string, number>();
-  for (const dimension of ['payment', 'orderType', 'deliveryApp', 'item'] as const) {
+  for (const dimension of NAMED_DIMENSIONS) {
     for (const { id, name } of await listLabels(db, dimension)) ids.set(`${dimension} ${foldName(name)}`, id);
   }
   const idOf: LabelId = (dimension, name) => ids.get(`${dimension} ${foldName(name)}`) ?? -1;

@@ -41,8 +41,8 @@ export async function findSales(db: Db, keys: readonly string[]): Promise<Map<st
  * Each `before` is the row as it is stored now, and a key appears at most once.
  */
 export async function applySaleChanges(db: Db, changes: readonly SaleChange[]): Promise<void> {
-  const removed = changes.flatMap(({ before }) => before ?? []);
-  const added = changes.flatMap(({ after }) => after ?? []);
+  const removed = changes.map(({ before }) => before).filter((row) => row !== null);
+  const added = changes.map(({ after }) => after).filter((row) => row !== null);
   for (const batch of inBatches(removed)) {
     await db
       .deleteFrom('sales')

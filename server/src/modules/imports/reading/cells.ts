@@ -1,4 +1,5 @@
-import type { ImportNeed } from '@owner-dashboard/shared';
+import { toLatinDigits, type ImportNeed } from '@owner-dashboard/shared';
+import { LRUCache } from 'lru-cache';
 import { Refusal } from '@/refusal';
 
 /** A workbook's number stays a number, so that it is never mistaken for text with a thousands mark. */
@@ -19,9 +20,13 @@ export interface Sheet {
 
 export const SERIAL_EPOCH = -25_569;
 export const MAX_COLUMNS = 1000;
+export const LINE_BREAK = /\r\n|\r|\n/;
 
 export const unreadable = (message: string, needs?: ImportNeed): Refusal =>
   new Refusal(400, 'invalid', message, needs ? { needs } : {});
+
+export const tooManyColumns = (line: number): Refusal =>
+  unreadable(`Line ${line} has more than ${MAX_COLUMNS} columns.`);
 
 /** A value as a message shows it: short, on one line, and unable to steer a terminal. */
 export function quoted(cell: Cell): string {
@@ -32,14 +37,22 @@ export function quoted(cell: Cell): string {
 /** Text with Latin digits and plain spaces, and without direction marks or a spreadsheet's "this is text" mark. */
 export function plain(cell: Cell): string {
   let text = String(cell);
-  if (/[^ -~]/.test(text)) {
-    text = text
-      .normalize('NFKC')
+  if (/[^ -~]/.test(text))
+    text = toLatinDigits(text.normalize('NFKC'))
       .replace(/\p{Cf}/gu, '')
-      .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
       .replace(/\s+/g, ' ');
-  }
-  return text.trim().replace(/^'|^="(.*)"$/, '$1');
+  text = text.trim();
+  return text[0] === "'" || text[0] === '=' ? text.replace(/^'|^="(.*)"$/, '$1') : text;
+}
+
+/** Keeps recent answers, since a file has a million rows but few dates and words. */
+export function remembering<Key extends Cell, Answer>(read: (key: Key) => Answer): (key: Key) => Answer {
+  const known = new LRUCache<Key, [Answer]>({ max: 2000 });
+  return (key) => {
+    let answer = known.get(key);
+    if (!answer) known.set(key, (answer = [read(key)]));
+    return answer[0];
+  };
 }
 
 /** The form in which headers and keywords are compared: only letters and digits, in one case and spelling. */

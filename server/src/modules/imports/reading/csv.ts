@@ -1,11 +1,10 @@
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { CsvError, parse } from 'csv-parse';
-import { SERIAL_EPOCH, unreadable, type Row, type Sheet } from './cells';
+import { LINE_BREAK, SERIAL_EPOCH, unreadable, type Row, type Sheet } from './cells';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROW_BYTES = 256 * 1024;
-const LINE_BREAK = /\r\n|\r|\n/g;
 
 async function* csvRows(file: string, delimiter: string, fromLine: number): AsyncGenerator<Row> {
   const parser = parse({
@@ -26,12 +25,12 @@ async function* csvRows(file: string, delimiter: string, fromLine: number): Asyn
     for await (const cells of parser as AsyncIterable<string[]>) {
       yield { line: line++, cells };
       for (const cell of cells) {
-        const breaks = cell.match(LINE_BREAK)?.length ?? 0;
-        if (breaks > 0 && cell.split(delimiter).length >= Math.max(cells.length, 3))
+        if (!LINE_BREAK.test(cell)) continue;
+        if (cell.split(delimiter).length >= Math.max(cells.length, 3))
           throw unreadable(
             `Line ${line - 1} has a quotation mark that runs over the rows after it; remove or close it.`,
           );
-        line += breaks;
+        line += cell.split(LINE_BREAK).length - 1;
       }
     }
   } catch (error) {

@@ -1,8 +1,7 @@
 import { DAY_MS, type Day } from '@owner-dashboard/shared';
-import { LRUCache } from 'lru-cache';
 import { DateTime, Info } from 'luxon';
 import { YEARS } from '@/time/wall-clock';
-import { keyword, keywords, plain, type Cell } from './cells';
+import { keyword, keywords, plain, remembering, type Cell } from './cells';
 
 export type DateOrder = 'dmy' | 'mdy';
 
@@ -54,14 +53,10 @@ function readDay(text: string, order: DateOrder): Day | null {
   return named === 0 || (named < 0 && order === 'mdy') ? dayFrom(c, a, b) : dayFrom(c, b, a);
 }
 
-// A file has a million rows but few dates.
-const days = new LRUCache<string, { day: Day | null }>({ max: 10_000 });
-
-function dayOf(text: string, order: DateOrder): Day | null {
-  let known = days.get(order + text);
-  if (!known) days.set(order + text, (known = { day: readDay(text, order) }));
-  return known.day;
-}
+const DAY_READERS = {
+  dmy: remembering((text: string) => readDay(text, 'dmy')),
+  mdy: remembering((text: string) => readDay(text, 'mdy')),
+};
 
 function clockOf(match: RegExpExecArray): Stamp | null {
   const [, hours, minutes = 0, seconds = 0, fraction = 0, latin, arabic, utc, sign, ahead, aheadMinutes = 0] =
@@ -83,7 +78,7 @@ function fromSerial(serial: number, epoch: Day): Stamp | null {
   const instant = Math.round(serial * 86_400) * 1000;
   const [whole, time] = [Math.floor(instant / DAY_MS), instant % DAY_MS];
   if (whole === 0) return { time };
-  const { year } = DateTime.fromMillis((whole + epoch) * DAY_MS, { zone: 'utc' });
+  const year = new Date((whole + epoch) * DAY_MS).getUTCFullYear();
   if (!(year >= YEARS.first && year <= YEARS.last)) return null;
   return Number.isInteger(serial) ? { day: whole + epoch } : { day: whole + epoch, time };
 }
@@ -99,8 +94,8 @@ export function parseStamp(cell: Cell, order: DateOrder, epoch: Day): Stamp | nu
   const match = CLOCK.exec(text);
   const clock = match ? clockOf(match) : {};
   if (!clock || match?.index === 0) return clock;
-  const day = dayOf(text.slice(0, match?.index), order);
-  return day === null ? null : { day, ...clock };
+  const day = DAY_READERS[order](text.slice(0, match?.index));
+  return day === null ? null : Object.assign(clock, { day });
 }
 
 /** The order that a cell proves, `either` when the choice changes its date, and null when it says nothing. */

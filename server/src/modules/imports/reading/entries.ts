@@ -8,7 +8,7 @@ import {
 import type { BranchName } from '@/modules/company/branch-finder';
 import { foldName } from '@/modules/company/names';
 import { instantOf } from '@/time/wall-clock';
-import { keyword, plain, quoted, unreadable, type Row } from './cells';
+import { plain, quoted, unreadable, type Row } from './cells';
 import { needsColumn, type Columns } from './columns';
 import { FieldReader } from './fields';
 import type { Habits } from './survey';
@@ -82,7 +82,6 @@ export class EntryReader extends FieldReader {
         'does not say whether the sale counts; remove such rows, or import without that column',
         true,
       );
-    const orderType = this.text('orderType');
     const commission = this.text('commission') && this.dirhams(this.number('commission'), 'commission');
     const entry: Entry = {
       line: row.line,
@@ -96,8 +95,8 @@ export class EntryReader extends FieldReader {
       voided: voided || undefined,
       item: this.text('item'),
       payment: this.text('payment'),
-      orderType,
-      deliveryApp: this.deliveryApp(orderType),
+      orderType: this.text('orderType'),
+      deliveryApp: this.deliveryApp(),
       // Statements show commission as a charge or as a deduction. It is a cost either way, until refunded.
       commission: commission ? Math.abs(commission) * (refund || stated < 0 ? -1 : 1) : undefined,
       loyalty: this.text('loyalty') === undefined ? undefined : !words.isNo(this.word('loyalty')),
@@ -107,7 +106,7 @@ export class EntryReader extends FieldReader {
 
   private branch(): string {
     const [named, given] = [this.text('branch'), this.options.branch];
-    if (named && given && foldName(named) !== foldName(given))
+    if (named && given && named !== given && foldName(named) !== foldName(given))
       throw this.fault(
         'branch',
         `is not the branch given, ${quoted(given)}; give no branch, or import without that column`,
@@ -118,13 +117,15 @@ export class EntryReader extends FieldReader {
     return branch;
   }
 
-  private deliveryApp(orderType: string | undefined): string | undefined {
+  private deliveryApp(): string | undefined {
     const name = this.text('deliveryApp');
-    if (!name || words.isOwnChannel(keyword(name))) return undefined;
+    if (!name || words.isOwnChannel(this.word('deliveryApp'))) return undefined;
     const certain =
       this.options.columns?.deliveryApp ||
       !words.isChannel(this.keys[this.columns.deliveryApp[0] ?? -1] ?? '');
-    return certain || words.isDeliveryApp(keyword(name)) || words.isDelivery(keyword(orderType ?? ''))
+    return certain ||
+      words.isDeliveryApp(this.word('deliveryApp')) ||
+      words.isDelivery(this.word('orderType'))
       ? name
       : undefined;
   }

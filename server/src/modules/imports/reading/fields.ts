@@ -1,7 +1,7 @@
 import { MAX_RIYALS, type ImportField } from '@owner-dashboard/shared';
 import { MAX_TEXT_LENGTH } from '@/middleware/validate';
 import type { Refusal } from '@/refusal';
-import { keyword, plain, quoted, unreadable, type Cell, type Row } from './cells';
+import { keyword, plain, quoted, remembering, unreadable, type Cell, type Row } from './cells';
 import { needsColumn, type Columns } from './columns';
 import { parseStamp, type Stamp } from './dates';
 import { parseNumber } from './numbers';
@@ -11,6 +11,8 @@ import * as words from './vocabulary';
 
 const MAX_ID_LENGTH = 200;
 const MAX_QUANTITY = 1e6;
+
+const keywordOf = remembering(keyword);
 
 /** One row's cells as typed values, with refusals that name the line, the value and the column. */
 export class FieldReader {
@@ -25,9 +27,11 @@ export class FieldReader {
 
   protected moveTo(row: Row): void {
     this.row = row;
-    const stamp = (field: ImportField): Stamp | null =>
-      parseStamp(this.cell(field), this.habits.dateOrder, this.table.epoch);
-    this.stamps = { date: stamp('date'), time: stamp('time') };
+    this.stamps = { date: this.stamp('date'), time: this.stamp('time') };
+  }
+
+  private stamp(field: ImportField): Stamp | null {
+    return parseStamp(this.cell(field), this.habits.dateOrder, this.table.epoch);
   }
 
   protected header(field: ImportField): string {
@@ -59,7 +63,7 @@ export class FieldReader {
 
   protected word(field: ImportField): string {
     const text = this.text(field);
-    return text ? keyword(text) : '';
+    return text ? keywordOf(text) : '';
   }
 
   protected identifier(field: ImportField): string | undefined {

@@ -5,6 +5,8 @@ export type DecimalMark = 'point' | 'comma';
 const LONGEST = 60;
 const CURRENCY = /(?:US)?\p{Sc}|QAR|QR\.?|SAR|AED|USD|EUR|GBP|ر\. ?ق\.?|ريال(?: قطري)?|ریال/iu;
 const SIGNED = /^(?:\+?([^-()]+)|-([^-()]+)|([^-()]+)-|\(([^-()]+)\))$/;
+/** Most cells, which need no tidying. */
+const BARE = { point: /^-?\d{1,15}(?:\.\d{1,15})?$/, comma: /^-?\d{1,15}$/ };
 const DIGITS = {
   point: /^(\d*|[1-9]\d{0,2}(?:[, '’]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d+))?$/,
   comma: /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d+))?$/,
@@ -13,7 +15,7 @@ const DIGITS = {
 /** The number in a cell when decimals follow `mark`, or null when it holds none. */
 export function parseNumber(cell: Cell, mark: DecimalMark): number | null {
   if (typeof cell === 'number') return cell;
-  if (/^-?\d{1,15}$/.test(cell)) return Number(cell);
+  if (BARE[mark].test(cell)) return Number(cell);
   if (cell.length > LONGEST) return null;
   const text = plain(cell)
     .replace(CURRENCY, '')

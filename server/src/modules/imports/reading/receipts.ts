@@ -11,7 +11,8 @@ const sumOf = (entries: Entry[]): number => entries.reduce((sum, { amount }) => 
 const standing = (entries: Entry[]): Entry[] => entries.filter(({ voided }) => !voided);
 
 function paymentsOf(entries: Entry[]): Receipt['payments'] {
-  const methods = new Set(entries.flatMap(({ payment }) => payment ?? []));
+  const methods = new Set<string>();
+  for (const { payment } of entries) if (payment) methods.add(payment);
   // Item exports often name the method on a receipt's first row only.
   return [...methods].map((method) => ({
     method,
@@ -28,6 +29,8 @@ function receiptOf(id: string, all: Entry[]): Receipt {
   const total = sumOf(entries);
   if (Math.abs(total) > MAX_RIYALS * 100)
     throw unreadable(`The receipt on line ${first('line')} adds up to more than ${MAX_RIYALS}; correct it.`);
+  const lines = [];
+  for (const { item, quantity, amount } of entries) if (item) lines.push({ item, quantity, amount });
   return {
     id,
     till: first('till'),
@@ -38,7 +41,7 @@ function receiptOf(id: string, all: Entry[]): Receipt {
     deliveryApp: first('deliveryApp'),
     commission: first('commission') && entries.reduce((sum, { commission = 0 }) => sum + commission, 0),
     loyalty: first('loyalty'),
-    lines: entries.flatMap(({ item, quantity, amount }) => (item ? { item, quantity, amount } : [])),
+    lines,
     voided: voided || undefined,
   };
 }
@@ -69,7 +72,8 @@ function refuseRepeats(id: string, entries: Entry[]): void {
 
 /** The rows that share a receipt number, branch, till and day: a sale, its refund, or both. */
 export function numberedReceipts(id: string, entries: Entry[], itemised: boolean): Receipt[] {
-  if (entries.length === 1) return [receiptOf(id, entries)];
+  if (entries.length === 1 || entries.every(({ amount, refund }) => itemised && amount >= 0 && !refund))
+    return [receiptOf(id, entries)];
   // A minus line rung up with the sale is a discount or a correction; one at another time is a refund.
   const soldAt = new Set(entries.flatMap(({ amount, at }) => (amount > 0 ? at : [])));
   const isRefund = ({ refund, amount, at }: Entry): boolean =>

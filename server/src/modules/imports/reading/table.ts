@@ -2,7 +2,16 @@ import { open } from 'node:fs/promises';
 import { MAX_IMPORT_BYTES, type ImportColumns } from '@owner-dashboard/shared';
 import { codeOf } from '@/failure';
 import { Refusal } from '@/refusal';
-import { MAX_COLUMNS, plain, quoted, unreadable, type Row, type Sheet } from './cells';
+import {
+  LINE_BREAK,
+  MAX_COLUMNS,
+  plain,
+  quoted,
+  tooManyColumns,
+  unreadable,
+  type Row,
+  type Sheet,
+} from './cells';
 import { csvSheets } from './csv';
 import { headerKey, HEADERS } from './vocabulary';
 import { withWorkbook } from './xlsx';
@@ -84,11 +93,10 @@ async function chooseTable(sheets: Sheet[], chosen: ImportColumns): Promise<Tabl
     );
   }
   const { sheet, row, score } = best;
-  if (row.cells.length > MAX_COLUMNS)
-    throw unreadable(`Line ${row.line} has more than ${MAX_COLUMNS} columns.`);
+  if (row.cells.length > MAX_COLUMNS) throw tooManyColumns(row.line);
   const text = row.cells.join();
   if (text.includes('\0') || (score < 2 && text.includes('\uFFFD'))) throw notUnicode(row.line);
-  const firstLine = row.line + (sheet.name ? 1 : text.split(/\r\n|\r|\n/).length);
+  const firstLine = row.line + (sheet.name ? 1 : text.split(LINE_BREAK).length);
   return { headers: row.cells.map(plain), epoch: sheet.epoch, rows: () => sheet.rows(firstLine) };
 }
 

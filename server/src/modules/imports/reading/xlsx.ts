@@ -5,7 +5,15 @@ import { MAX_IMPORT_BYTES } from '@owner-dashboard/shared';
 import { SaxesParser } from 'saxes';
 import { open, type Entry, type Options, type ZipFile } from 'yauzl';
 import { Refusal } from '@/refusal';
-import { MAX_COLUMNS, SERIAL_EPOCH, unreadable, type Cell, type Row, type Sheet } from './cells';
+import {
+  MAX_COLUMNS,
+  SERIAL_EPOCH,
+  tooManyColumns,
+  unreadable,
+  type Cell,
+  type Row,
+  type Sheet,
+} from './cells';
 
 const MAX_PARTS = 2000;
 const MAX_UNPACKED_BYTES = 3 * MAX_IMPORT_BYTES;
@@ -44,7 +52,7 @@ async function* parsePart<Found>(
   const ready: Found[] = [];
   let [text, sinceTag] = ['', 0];
   const addText = (more: string): void => {
-    if (/^[vt]$/.test(path.at(-1) ?? '') && !path.includes('rPh')) text += more;
+    if (['v', 't'].includes(path.at(-1) ?? '') && !path.includes('rPh')) text += more;
     if (text.length > MAX_TEXT_RUN) throw tooLarge();
   };
   parser.on('opentag', (tag) => {
@@ -83,8 +91,11 @@ function cellOf(type: string | undefined, text: string, strings: readonly string
 }
 
 /** A, B, … AA as 0, 1, … 26. */
-const columnOf = (reference: string): number =>
-  [...reference.replace(/\d+$/, '')].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0) - 1;
+function columnOf(reference: string): number {
+  let number = 0;
+  for (const letter of reference) if (letter > '9') number = number * 26 + letter.charCodeAt(0) - 64;
+  return number - 1;
+}
 
 function sheetRows(zip: ZipFile, entry: Entry, strings: string[], fromLine: number): AsyncGenerator<Row> {
   let row: Row = { line: 0, cells: [] };
@@ -97,7 +108,7 @@ function sheetRows(zip: ZipFile, entry: Entry, strings: string[], fromLine: numb
     close(name, text) {
       if (name === 'row' && row.line >= fromLine) return row;
       if (name !== 'c' || text === '') return undefined;
-      if (column >= MAX_COLUMNS) throw unreadable(`Line ${row.line} has more than ${MAX_COLUMNS} columns.`);
+      if (column >= MAX_COLUMNS) throw tooManyColumns(row.line);
       while (row.cells.length < column) row.cells.push('');
       row.cells[column] = cellOf(type, text, strings);
       return undefined;
