@@ -1,7 +1,7 @@
 import { BUILT_IN_TILES } from '@owner-dashboard/shared';
 import { ok } from '@test/client';
 import { screenshot, useBrowser } from './support/browser';
-import { chooseScope, goBack, heroShowing, spoiltText } from './support/home';
+import { choosePeriod, chooseScope, goBack, heroShowing, spoiltText } from './support/home';
 import { openPhone } from './support/phone';
 import { serveCompany } from './support/server';
 
@@ -24,6 +24,35 @@ test('check 6: a new sale reaches the hero within 30 seconds, unaided', async ()
   await page.clock.runFor(30_000);
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 500));
   expect(await (await heroShowing(frame, 'QAR 120.50')).innerText()).toContain('50.6% up');
+});
+
+test('no frame mixes one period with another, and a period seen before is whole in its first', async () => {
+  await company.sell([sale('West Bay', 55, '2027-01-05')]);
+  await showTiles(['busiest_hour']);
+  const { frame } = await openPhone(newPage, company);
+  await heroShowing(frame, 'QAR 100.00');
+  await frame.evaluate((screen) => {
+    const parts = ['[aria-label^=Period]', '[data-testid=hero-takings]', '[data-testid=tile-busiest_hour]'];
+    const read = (part) => /Today|Yesterday|QAR.*/.exec(screen.querySelector(part)?.innerText)?.[0] ?? '-';
+    screen.frames = [];
+    const note = () => {
+      const shown = parts.map(read).join(' ').replaceAll('\u00A0', ' ');
+      if (shown !== screen.frames.at(-1)) screen.frames.push(shown);
+      requestAnimationFrame(note);
+    };
+    note();
+  });
+  await choosePeriod(frame, 'Yesterday');
+  await heroShowing(frame, 'QAR 55.00');
+  await choosePeriod(frame, 'Today');
+  await heroShowing(frame, 'QAR 100.00');
+  await frame.getByRole('dialog').waitFor({ state: 'detached' });
+  const frames = await frame.evaluate((screen) => screen.frames);
+  expect(frames.filter((shown) => shown !== 'Yesterday - -')).toEqual([
+    'Today QAR 100.00 QAR 100.00',
+    'Yesterday QAR 55.00 QAR 55.00',
+    'Today QAR 100.00 QAR 100.00',
+  ]);
 });
 
 test('figures kept past midnight say their date and are not headed Today', async () => {

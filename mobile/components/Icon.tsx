@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../context/LocaleContext';
 import { accents, palette, radius, type Accent, type Ink } from '../theme';
@@ -10,7 +10,7 @@ export type IconName = ComponentProps<typeof Ionicons>['name'];
 const DIRECTIONAL = /^(chevron|arrow)-(back|forward)|^send/;
 
 /** Decoration only: the control around it carries the screen-reader label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   ink = 'text',
@@ -18,12 +18,12 @@ export function Icon({
   name: IconName;
   size?: number;
   ink?: Ink;
-}): ReactElement {
+}) {
   const mirrored = useLocale().direction === 'rtl' && DIRECTIONAL.test(name);
   return (
     <Ionicons aria-hidden name={name} size={size} color={palette[ink]} style={mirrored && styles.mirrored} />
   );
-}
+});
 
 export function TintedIcon({
   name,

@@ -1,5 +1,7 @@
 import {
   createContext,
+  memo,
+  useCallback,
   useContext,
   useEffect,
   useLayoutEffect,
@@ -12,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../context/LocaleContext';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { commonText } from '../i18n/common';
+import { afterPaint } from '../services/afterPaint';
 import { palette, radius, space } from '../theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -32,12 +35,23 @@ const ShowSheet = createContext<((sheet: PanelProps | null) => void) | null>(nul
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [sheet, setSheet] = useState<PanelProps | null>(null);
+  const [open, setOpen] = useState(false);
+  const show = useCallback((next: PanelProps | null) => {
+    if (next) setSheet(next);
+    setOpen(next !== null);
+  }, []);
+  // A closed sheet vanishes at once but is taken apart later, so that what was chosen in it is painted first.
+  useEffect(() => (sheet && !open ? afterPaint(() => setSheet(null)) : undefined), [sheet, open]);
   return (
     <View style={styles.host}>
       <Veil state={sheet ? 'inert' : 'shown'}>
-        <ShowSheet value={setSheet}>{children}</ShowSheet>
+        <ShowSheet value={show}>{children}</ShowSheet>
       </Veil>
-      {sheet && <Panel key={sheet.title} {...sheet} />}
+      {sheet && (
+        <View style={[styles.layer, !open && styles.closed]}>
+          <Panel key={sheet.title} {...sheet} />
+        </View>
+      )}
     </View>
   );
 }
@@ -54,7 +68,7 @@ export function Sheet({ visible, title, onClose, children }: PanelProps & { visi
   return null;
 }
 
-function Panel({ title, onClose, children }: PanelProps): ReactElement {
+const Panel = memo(function Panel({ title, onClose, children }: PanelProps) {
   const text = useText(commonText);
   const { bottom } = useSafeAreaInsets();
   const [drop] = useState(() => new Animated.Value(space.xl));
@@ -67,7 +81,7 @@ function Panel({ title, onClose, children }: PanelProps): ReactElement {
   }, [drop]);
 
   return (
-    <View style={styles.layer}>
+    <>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       <Animated.View
         role="dialog"
@@ -91,13 +105,14 @@ function Panel({ title, onClose, children }: PanelProps): ReactElement {
           {children}
         </ScrollView>
       </Animated.View>
-    </View>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   host: { flex: 1 },
   layer: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', overflow: 'hidden' },
+  closed: { opacity: 0 },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
   panel: {
     maxHeight: '85%',

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Platform, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { useLocale } from '../context/LocaleContext';
 import { palette, textStyles, type Ink } from '../theme';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
   ink?: Ink;
-  align?: 'start' | 'center' | 'end';
+  align?: 'start' | 'center';
 }
 
 export function Text({
@@ -17,15 +17,24 @@ export function Text({
   ...rest
 }: AppTextProps): ReactElement {
   const { direction } = useLocale();
-  // On a phone 'left' already means the start of the line. In a browser it means the left.
-  const flipped = Platform.OS === 'web' && direction === 'rtl';
-  const edge = (align === 'start') !== flipped ? 'left' : 'right';
-  const look: TextStyle = {
-    color: palette[ink],
-    textAlign: align === 'center' ? 'center' : edge,
-    writingDirection: direction,
-    // Without this a browser lets one long word push a row wider than the screen.
-    minWidth: 0,
-  };
-  return <NativeText maxFontSizeMultiplier={2} {...rest} style={[textStyles[variant], look, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[variants[variant], inks[ink], styles[direction], align === 'center' && styles.centred, style]}
+    />
+  );
 }
+
+// Every look is made once, since text is most of what a change of period draws again.
+const variants = StyleSheet.create(textStyles);
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])),
+);
+// Without `minWidth` a browser lets one long word push a row wider than the screen.
+const styles = StyleSheet.create({
+  ltr: { minWidth: 0, writingDirection: 'ltr', textAlign: 'left' },
+  // On a phone 'left' already means the start of the line. In a browser it means the left.
+  rtl: { minWidth: 0, writingDirection: 'rtl', textAlign: Platform.OS === 'web' ? 'right' : 'left' },
+  centred: { textAlign: 'center' },
+});

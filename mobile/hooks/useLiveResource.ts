@@ -2,8 +2,9 @@ import { useCallback, useContext, useLayoutEffect, useRef, useState } from 'reac
 import type { LiveResource } from '../context/connection.types';
 import { useGate } from '../context/GateContext';
 import { ScreenContext } from '../context/ScreenContext';
+import { afterPaint } from '../services/afterPaint';
 import type { ApiCall } from '../services/api.types';
-import { POLL_MS, startPolling, type Poller } from '../services/poller';
+import { POLL_MS, createPoller, type Poller } from '../services/poller';
 import { showsFigures } from '../session/gate';
 
 interface Options {
@@ -15,8 +16,6 @@ interface Options {
 
 interface Reading<Data> extends Omit<LiveResource<Data>, 'refresh'> {
   key: string;
-  /** When the latest fetch ended. */
-  at: number;
 }
 
 const awaiting = <Data>(key: string, data: Data | null): Reading<Data> => ({
@@ -25,7 +24,6 @@ const awaiting = <Data>(key: string, data: Data | null): Reading<Data> => ({
   live: false,
   loading: true,
   problem: null,
-  at: 0,
 });
 
 export function useLiveResource<Data>(
@@ -43,6 +41,7 @@ export function useLiveResource<Data>(
   const reading = stored.key === key ? stored : awaiting(key, keeper.peek<Data>(key));
   if (reading !== stored) setReading(reading);
 
+  const lastEnded = useRef<number | null>(null);
   const poller = useRef<Poller | null>(null);
   // What was done on the screen above may have changed the data. A poller that is only now starting is
   // not there yet, because this effect comes first, and so it does not ask twice.
@@ -57,14 +56,15 @@ export function useLiveResource<Data>(
     const update = (change: (last: Reading<Data>) => Reading<Data>): void =>
       setReading((last) => (last.key === key ? change(last) : last));
 
-    const isOld = ({ at }: Reading<Data>): boolean => at !== 0 && Math.abs(Date.now() - at) > POLL_MS;
-    update((last) => (isOld(last) ? awaiting(key, last.data) : last));
+    const old = lastEnded.current !== null && Math.abs(Date.now() - lastEnded.current) > POLL_MS;
+    if (old) update((last) => awaiting(key, last.data));
     if (!online) update((last) => ({ ...last, live: false }));
-    const recalled = cache ? keeper.recall<Data>(key) : Promise.resolve(null);
-    void recalled.then((data) => update((last) => (last.data || !data ? last : { ...last, data })));
+    const atHand = keeper.peek(key) !== null;
+    const recalled = cache && !atHand ? keeper.recall<Data>(key) : null;
+    void recalled?.then((data) => update((last) => (last.data || !data ? last : { ...last, data })));
 
     const call: ApiCall = { method: 'GET', path, query: JSON.parse(search) as ApiCall['query'] };
-    const polling = startPolling(
+    const polling = createPoller(
       async () => {
         const result = await keeper.request<Data>(call, language);
         // Offline, the failure comes first; without this wait an error would flash before the snapshot.
@@ -72,14 +72,19 @@ export function useLiveResource<Data>(
         return result;
       },
       (result) => {
-        const ended = { loading: false, live: result.ok, at: Date.now() };
+        lastEnded.current = Date.now();
+        const ended = { loading: false, live: result.ok };
         if (!result.ok) return update((last) => ({ ...last, ...ended, problem: result.problem }));
         if (cache) keeper.keep(era, key, result.data);
         update(() => ({ key, ...ended, data: result.data, problem: null }));
       },
     );
     poller.current = polling;
+    const begin = (): void => void polling.now();
+    // Starting a request holds up the paint, so figures that are at hand go first.
+    const callOff = atHand ? afterPaint(begin) : begin();
     return () => {
+      callOff?.();
       polling.stop();
       poller.current = null;
     };

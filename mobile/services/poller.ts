@@ -8,8 +8,8 @@ export interface Poller {
   stop: () => void;
 }
 
-/** Asks at once, and then on a beat counted from the start of each ask. Only the newest ask is reported. */
-export function startPolling<Result extends { ok: boolean }>(
+/** From the first `now`, asks on a beat counted from the start of each ask. Only the newest ask is reported. */
+export function createPoller<Result extends { ok: boolean }>(
   ask: () => Promise<Result>,
   report: (result: Result) => void,
 ): Poller {
@@ -33,6 +33,5 @@ export function startPolling<Result extends { ok: boolean }>(
     report(result);
   };
 
-  void now();
   return { now, stop };
 }

@@ -3,6 +3,14 @@
 
 jest.mock('expo/fetch', () => ({ fetch: (...args) => require('./fakeServer').fakeServer.fetch(...args) }));
 
+// Nothing is painted here, and a frame would move the tests' clock off its whole seconds.
+jest.mock('../services/afterPaint', () => ({
+  afterPaint(work) {
+    const timer = setTimeout(work);
+    return () => clearTimeout(timer);
+  },
+}));
+
 jest.mock('react-native/Libraries/AppState/AppState', () => {
   const { fakePhone } = require('./fakePhone');
   const AppState = {

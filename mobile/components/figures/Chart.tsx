@@ -57,15 +57,24 @@ function Reading({ pair, kind }: { pair: PointPair; kind: ChartProps['kind'] }):
   );
 }
 
+const Grid = memo(function Grid({ inks }: { inks: ChartInks }) {
+  return [0, 0.5, 1].map((level) => (
+    <View
+      key={level}
+      style={[styles.grid, { top: level * PLOT_HEIGHT, backgroundColor: palette[inks.grid] }]}
+    />
+  ));
+});
+
 /** Labels are centred on their place, but kept inside the chart at its two ends. */
 function Ticks({ axis, width, inks }: { axis: Axis; width: number; inks: ChartInks }): ReactElement[] {
-  return axis.ticks.map(({ x, label }) => {
+  return axis.ticks.map(({ x, label }, index) => {
     const share = x / axis.length;
     const edge = share < EDGE_SHARE ? 0 : share > 1 - EDGE_SHARE ? 1 : 0.5;
     const place = edge === 0.5 ? share : edge;
     const alignItems = edge === 0 ? 'flex-start' : edge === 1 ? 'flex-end' : 'center';
     return (
-      <View key={x} style={[styles.tick, { left: place * width - edge * TICK_WIDTH, alignItems }]}>
+      <View key={index} style={[styles.tick, { left: place * width - edge * TICK_WIDTH, alignItems }]}>
         <Text variant="caption" ink={inks.label} allowFontScaling={false}>
           {label}
         </Text>
@@ -118,12 +127,7 @@ export const Chart = memo(function Chart({ kind, series, compareSeries, axis, on
     >
       <View {...LEFT_TO_RIGHT} aria-hidden>
         <View style={styles.drawing}>
-          {[0, 0.5, 1].map((level) => (
-            <View
-              key={level}
-              style={[styles.grid, { top: level * PLOT_HEIGHT, backgroundColor: palette[inks.grid] }]}
-            />
-          ))}
+          <Grid inks={inks} />
           {touched && kind === 'line' && (
             <View style={[styles.cursor, { left: touchedAt, backgroundColor: palette[inks.line] }]} />
           )}

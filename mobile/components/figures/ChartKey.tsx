@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { palette, type Ink } from '../../theme';
 import { EARLIER_DASHES } from './LinePlot';
@@ -6,7 +6,7 @@ import { EARLIER_DASHES } from './LinePlot';
 const SIZE = { width: 16, height: 10 };
 
 /** A sample of one of a chart's two lines or two kinds of bar, to stand before its name. */
-export function ChartKey({
+export const ChartKey = memo(function ChartKey({
   kind,
   earlier = false,
   ink,
@@ -14,7 +14,7 @@ export function ChartKey({
   kind: 'line' | 'bars';
   earlier?: boolean;
   ink: Ink;
-}): ReactElement {
+}) {
   return (
     <Svg aria-hidden {...SIZE} style={{ flexShrink: 0 }}>
       {kind === 'bars' ? (
@@ -33,4 +33,4 @@ export function ChartKey({
       )}
     </Svg>
   );
-}
+});

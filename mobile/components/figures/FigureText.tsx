@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { textStyles } from '../../theme';
 import { Text, type AppTextProps } from '../Text';
@@ -14,16 +14,17 @@ export function useTextScale(): number {
  * Text that may hold amounts, across the whole width of its parent. Words wrap; an amount never does, so the
  * type shrinks until the widest one fits. `adjustsFontSizeToFit` can do neither of those in a browser.
  */
-export function FigureText({
+export const FigureText = memo(function FigureText({
   children,
   variant = 'body',
   style,
   ...rest
-}: AppTextProps & { children: string }): ReactElement {
+}: AppTextProps & { children: string }) {
   const [width, onLayout] = useWidth();
   const scale = useTextScale();
   const { fontSize, lineHeight } = textStyles[variant];
   const fitting = width > 0 ? width / widestAmount(children) : Infinity;
+  const resized = scale !== 1 || fitting < fontSize;
   const alone = isAmount(children);
   return (
     <Text
@@ -32,9 +33,12 @@ export function FigureText({
       onLayout={onLayout}
       allowFontScaling={false}
       numberOfLines={alone ? 1 : undefined}
-      style={[{ fontSize: Math.min(fontSize * scale, fitting), lineHeight: lineHeight * scale }, style]}
+      style={[
+        resized && { fontSize: Math.min(fontSize * scale, fitting), lineHeight: lineHeight * scale },
+        style,
+      ]}
     >
       {alone ? children : keepAmountsWhole(children)}
     </Text>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { Tile } from '@owner-dashboard/shared';
-import { memo } from 'react';
+import { createContext, memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cardSurface, palette, space } from '../../theme';
 import { Tappable } from '../Tappable';
@@ -14,39 +14,65 @@ const NARROWEST_ROW = 280;
 /** A tile takes the whole row rather than set its amount smaller than this. */
 const LEAST_AMOUNT_SIZE = 13;
 
-/** A tile of the grid. Its parent is a wrapping row. It takes the tile's fields, so that an unchanged one is not drawn again. */
-export const TileCard = memo(function TileCard({ onOpen, ...tile }: Tile & { onOpen: (tile: Tile) => void }) {
-  const scale = useTextScale();
+interface Opens {
+  onOpen: (tile: Pick<Tile, 'id' | 'title'>) => void;
+}
+
+/** Carries a tile past its frame, so that new figures draw two lines of text again and nothing else. */
+const TileContext = createContext<Tile | null>(null);
+
+function Figures(): ReactElement | null {
+  const tile = useContext(TileContext);
+  if (!tile) return null;
   const { headline, caption, alert, changePercent = null } = tile;
-  const ink = alert ? 'onSolid' : tile.value === null ? 'secondary' : 'text';
-  const needed = widestAmount(headline) * LEAST_AMOUNT_SIZE + 2 * space.gap;
-  const minWidth = Math.min(Math.max(LEAST_WIDTH, needed) * scale, NARROWEST_ROW);
   // The week-on-week tile leads with its change; the others put theirs in the caption.
   const changeLeads = changePercent !== null && tile.type === 'vs_previous7';
   return (
+    <>
+      {changeLeads ? (
+        <Change variant="figure" percent={changePercent} label={headline} />
+      ) : (
+        <FigureText variant="figure" ink={alert ? 'onSolid' : tile.value === null ? 'secondary' : 'text'}>
+          {headline}
+        </FigureText>
+      )}
+      {changePercent !== null && !changeLeads ? (
+        <Change variant="caption" percent={changePercent} label={caption} />
+      ) : (
+        <FigureText variant="caption" ink={alert ? 'onSolid' : 'secondary'}>
+          {caption}
+        </FigureText>
+      )}
+    </>
+  );
+}
+
+type FrameProps = Opens & Pick<Tile, 'id' | 'type' | 'title' | 'alert'> & { leastWidth: number };
+
+const Frame = memo(function Frame({ id, type, title, alert, leastWidth, onOpen }: FrameProps) {
+  const minWidth = Math.min(leastWidth * useTextScale(), NARROWEST_ROW);
+  return (
     <Tappable
-      testID={`tile-${tile.id}`}
-      onPress={() => onOpen(tile)}
+      testID={`tile-${id}`}
+      onPress={() => onOpen({ id, title })}
       style={[styles.tile, { minWidth }, alert && styles.alert]}
     >
-      <TileHeading type={tile.type} title={tile.title} onSolid={alert} />
+      <TileHeading type={type} title={title} onSolid={alert} />
       <View>
-        {changeLeads ? (
-          <Change variant="figure" percent={changePercent} label={headline} />
-        ) : (
-          <FigureText variant="figure" ink={ink}>
-            {headline}
-          </FigureText>
-        )}
-        {changePercent !== null && !changeLeads ? (
-          <Change variant="caption" percent={changePercent} label={caption} />
-        ) : (
-          <FigureText variant="caption" ink={alert ? 'onSolid' : 'secondary'}>
-            {caption}
-          </FigureText>
-        )}
+        <Figures />
       </View>
     </Tappable>
+  );
+});
+
+/** A tile of the grid. Its parent is a wrapping row. It takes the tile's fields, so that an unchanged one is not drawn again. */
+export const TileCard = memo(function TileCard({ onOpen, ...tile }: Tile & Opens) {
+  const { id, type, title, alert, headline } = tile;
+  const leastWidth = Math.max(LEAST_WIDTH, widestAmount(headline) * LEAST_AMOUNT_SIZE + 2 * space.gap);
+  return (
+    <TileContext value={tile}>
+      <Frame {...{ id, type, title, alert, leastWidth, onOpen }} />
+    </TileContext>
   );
 });
 

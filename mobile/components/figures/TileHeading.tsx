@@ -1,5 +1,5 @@
 import type { Tile, TileType } from '@owner-dashboard/shared';
-import { memo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, type Accent } from '../../theme';
 import { TintedIcon, type IconName } from '../Icon';
@@ -34,11 +34,11 @@ const BADGES: Partial<Record<string, Badge>> = {
 
 const UNKNOWN_BADGE: Badge = ['apps-outline', 'blue'];
 
-export const TileHeading = memo(function TileHeading({
+export function TileHeading({
   type,
   title,
   onSolid,
-}: Pick<Tile, 'type' | 'title'> & { onSolid?: boolean }) {
+}: Pick<Tile, 'type' | 'title'> & { onSolid?: boolean }): ReactElement {
   const [icon, accent] = BADGES[type] ?? UNKNOWN_BADGE;
   return (
     <View style={styles.heading}>
@@ -48,7 +48,7 @@ export const TileHeading = memo(function TileHeading({
       </Text>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   // Room for two lines, so that neighbours' figures line up.

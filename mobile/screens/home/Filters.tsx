@@ -1,5 +1,5 @@
 import { PERIODS } from '@owner-dashboard/shared';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Choice } from '../../components/Choice';
 import { Icon, type IconName } from '../../components/Icon';
@@ -20,7 +20,7 @@ interface PickerChipProps {
   onPress: () => void;
 }
 
-function PickerChip({ icon, title, choice, onPress }: PickerChipProps): ReactElement {
+const PickerChip = memo(function PickerChip({ icon, title, choice, onPress }: PickerChipProps) {
   const text = useText(homeText);
   return (
     <Tappable aria-label={text.chosen(title, choice)} onPress={onPress} style={styles.chip}>
@@ -29,7 +29,7 @@ function PickerChip({ icon, title, choice, onPress }: PickerChipProps): ReactEle
       <Icon name="chevron-down" size={14} ink="secondary" />
     </Tappable>
   );
-}
+});
 
 interface FiltersProps {
   scopeLabel: string;
@@ -39,14 +39,14 @@ interface FiltersProps {
 /** The scope and period chips, and the sheet behind each. */
 export const Filters = memo(function Filters({ scopeLabel, periodLabel }: FiltersProps) {
   const { refreshCompany } = useConnection();
-  const { period, choosePeriod, chooseScope } = useFigures();
+  const { scope, period, choosePeriod, chooseScope } = useFigures();
   const text = useText(homeText);
   const [open, setOpen] = useState<'scope' | 'period' | null>(null);
   const close = (): void => setOpen(null);
-  const openScopes = (): void => {
+  const openScopes = useCallback(() => {
     refreshCompany();
     setOpen('scope');
-  };
+  }, [refreshCompany]);
 
   return (
     <View>
@@ -66,8 +66,9 @@ export const Filters = memo(function Filters({ scopeLabel, periodLabel }: Filter
       </View>
       <Sheet visible={open === 'scope'} title={text.scopeTitle} onClose={close}>
         <ScopeChoices
-          onChoose={(scope) => {
-            chooseScope(scope);
+          current={scope}
+          onChoose={(chosen) => {
+            chooseScope(chosen);
             close();
           }}
         />

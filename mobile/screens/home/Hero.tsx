@@ -11,6 +11,7 @@ import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../context/LocaleContext';
+import { afterPaint } from '../../services/afterPaint';
 import { palette, radius, space } from '../../theme';
 
 const FADE_MS = 350;
@@ -25,8 +26,11 @@ function NotLiveGround({ live }: { live: boolean }): ReactElement {
       duration: FADE_MS,
       useNativeDriver: Platform.OS !== 'web',
     });
-    fade.start();
-    return () => fade.stop();
+    const callOff = afterPaint(() => fade.start());
+    return () => {
+      callOff();
+      fade.stop();
+    };
   }, [opacity, toValue]);
   return <Animated.View testID="hero-grey" style={[StyleSheet.absoluteFill, styles.grey, { opacity }]} />;
 }

@@ -24,17 +24,21 @@ import { isNotFound } from './notFound';
 import { RefreshScroller } from './RefreshScroller';
 import { useFreshness } from './useFreshness';
 
-export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+export function HomeScreen(props: ScreenProps<'Home'>): ReactElement {
+  return (
+    <Screen>
+      <Home {...props} />
+    </Screen>
+  );
+}
+
+function Home({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { ownerName, company } = useConnection();
   const { scope, scopeName, period, chooseScope } = useFigures();
   const { format } = useLocale();
   const text = useText(homeText);
   const { notLive } = useText(figuresText);
-  const resource = useLiveResource<Dashboard>(
-    '/dashboard',
-    { scope, period },
-    { cache: true, alwaysPoll: true },
-  );
+  const resource = useLiveResource<Dashboard>('/dashboard', { scope, period }, { alwaysPoll: true });
   const { data: dashboard, live } = resource;
   const { now, dated, updated, showBanner } = useFreshness(resource);
   useInboxNotice(live ? dashboard : null);
@@ -55,47 +59,45 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const staleStatus = showBanner ? null : notLive;
 
   const openTile = useCallback(
-    ({ id, title }: Pick<Tile, 'id' | 'title'>) => navigation.navigate('TileDetail', { tile: { id, title } }),
+    (tile: Pick<Tile, 'id' | 'title'>) => navigation.navigate('TileDetail', { tile }),
     [navigation],
   );
   const openTakings = useCallback(() => openTile({ id: 'takings', title }), [openTile, title]);
 
   return (
-    <Screen>
-      <RefreshScroller refresh={resource.refresh}>
-        <HomeHeader
-          greeting={utcOffset === undefined ? text.hello : text.greeting[partOfDay(now, utcOffset)]}
-          ownerName={ownerName}
-          unread={unread.current ?? 0}
-        />
-        <Filters
-          scopeLabel={scopeName === null ? text.allBranches : (dashboard?.scope.label ?? scopeName)}
-          periodLabel={dates ?? text.periods[period]}
-        />
-        {showBanner && <NotLiveBanner updated={updated} />}
-        {dashboard ? (
-          <>
-            <Hero
-              dashboard={dashboard}
-              title={title}
-              status={live ? liveStatus : staleStatus}
-              live={live}
-              dated={dated}
-              onOpen={openTakings}
-            />
-            {dashboard.tiles.length === 0 && <EmptyState icon="grid-outline" title={text.noTiles} />}
-            {dashboard.tiles.length > 0 && dated && <Text variant="strong">{text.cardsAsOf(updated)}</Text>}
-            <View style={styles.grid}>
-              {dashboard.tiles.map((tile) => (
-                <TileCard key={tile.id} {...tile} onOpen={openTile} />
-              ))}
-            </View>
-          </>
-        ) : (
-          <NoFigures resource={resource} tiles />
-        )}
-      </RefreshScroller>
-    </Screen>
+    <RefreshScroller refresh={resource.refresh}>
+      <HomeHeader
+        greeting={utcOffset === undefined ? text.hello : text.greeting[partOfDay(now, utcOffset)]}
+        ownerName={ownerName}
+        unread={unread.current ?? 0}
+      />
+      <Filters
+        scopeLabel={scopeName === null ? text.allBranches : (dashboard?.scope.label ?? scopeName)}
+        periodLabel={dates ?? text.periods[period]}
+      />
+      {showBanner && <NotLiveBanner updated={updated} />}
+      {dashboard ? (
+        <>
+          <Hero
+            dashboard={dashboard}
+            title={title}
+            status={live ? liveStatus : staleStatus}
+            live={live}
+            dated={dated}
+            onOpen={openTakings}
+          />
+          {dashboard.tiles.length === 0 && <EmptyState icon="grid-outline" title={text.noTiles} />}
+          {dashboard.tiles.length > 0 && dated && <Text variant="strong">{text.cardsAsOf(updated)}</Text>}
+          <View style={styles.grid}>
+            {dashboard.tiles.map((tile) => (
+              <TileCard key={tile.id} {...tile} onOpen={openTile} />
+            ))}
+          </View>
+        </>
+      ) : (
+        <NoFigures resource={resource} tiles />
+      )}
+    </RefreshScroller>
   );
 }
 

@@ -1,16 +1,19 @@
-import { scopeKey, type Branch, type Scope } from '@owner-dashboard/shared';
+import { scopeKey, type Branch, type Scope, type ScopeKey } from '@owner-dashboard/shared';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Choice } from '../../components/Choice';
 import { useConnection } from '../../context/ConnectionContext';
-import { useFigures } from '../../context/FiguresContext';
 import { useText } from '../../context/LocaleContext';
 import { homeText } from '../../i18n/home';
 
+interface ScopeChoicesProps {
+  current: ScopeKey;
+  onChoose: (scope: Scope | null) => void;
+}
+
 /** The whole company, then each brand with its branches under it. */
-export function ScopeChoices({ onChoose }: { onChoose: (scope: Scope | null) => void }): ReactElement {
+export function ScopeChoices({ current, onChoose }: ScopeChoicesProps): ReactElement {
   const { company } = useConnection();
-  const { scope: current } = useFigures();
   const text = useText(homeText);
   const { brands = [], branches = [] } = company ?? {};
 

@@ -64,7 +64,7 @@ export function TileDetailScreen({ route }: ScreenProps<'TileDetail'>): ReactEle
   const text = useText(homeText);
   const { takings } = useText(figuresText);
   const path = `/tiles/${encodeURIComponent(tile.id)}`;
-  const resource = useLiveResource<TilePage>(path, { scope, period }, { cache: true });
+  const resource = useLiveResource<TilePage>(path, { scope, period });
   const { data: page } = resource;
   const { dated, updated, showBanner } = useFreshness(resource);
   const takingsTitle = dated ? takings : text.takings[period];
