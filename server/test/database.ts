@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client } from 'pg';
 
-async function onPostgres(statement) {
+export async function onPostgres(statement) {
   const client = new Client(process.env.TEST_DATABASE_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
