@@ -2,8 +2,8 @@ import { DAY_MS, type Day } from '@owner-dashboard/shared';
 import { LRUCache } from 'lru-cache';
 import { DateTime, IANAZone } from 'luxon';
 import { LAST_MINUTE } from './calendar';
+import { MINUTE_MS } from './instants';
 
-const MINUTE_MS = 60_000;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 /** A minute on the company's wall clock. */

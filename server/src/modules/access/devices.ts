@@ -1,7 +1,7 @@
 import type { PairedDevice } from '@owner-dashboard/shared';
 import type { Db } from '@/database/database';
 import { notFound } from '@/refusal';
-import { toIso, toIsoOrNull } from './instants';
+import { toIso, toIsoOrNull } from '@/time/instants';
 import { logEvent } from './security-log';
 
 const REVOKED_LISTED = 50;

@@ -3,7 +3,7 @@ import type { IntegrationKey, NewIntegrationKey } from '@owner-dashboard/shared'
 import type { AppContext } from '@/context';
 import type { Db } from '@/database/database';
 import { notFound } from '@/refusal';
-import { toIso, toIsoOrNull } from './instants';
+import { toIso, toIsoOrNull } from '@/time/instants';
 import { digestOf, newSecret } from './secrets';
 import { logEvent } from './security-log';
 

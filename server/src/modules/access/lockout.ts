@@ -1,4 +1,4 @@
-import { MINUTE_MS } from './instants';
+import { MINUTE_MS } from '@/time/instants';
 
 const TRIES_PER_LOCK = 5;
 const FIRST_LOCK_MS = 15 * MINUTE_MS;

@@ -4,7 +4,7 @@ import type { Db } from '@/database/database';
 import { createCompany, findCompany, requireCompany } from '@/modules/company/company.repository';
 import { conflict, invalid, Refusal } from '@/refusal';
 import { attempt } from './attempt';
-import { HOUR_MS, MINUTE_MS } from './instants';
+import { HOUR_MS, MINUTE_MS } from '@/time/instants';
 import { digestOf, hashChosen, matchesChosen, newSecret } from './secrets';
 import { logEvent } from './security-log';
 import { wrongTriesOf } from './wrong-tries';

@@ -13,7 +13,7 @@ import { requireCompany } from '@/modules/company/company.repository';
 import { conflict, notFound, Refusal } from '@/refusal';
 import type { AccessTables } from './access.tables';
 import { attempt, type Visitor } from './attempt';
-import { HOUR_MS, MINUTE_MS, toIso } from './instants';
+import { HOUR_MS, MINUTE_MS, toIso } from '@/time/instants';
 import { qrImageOf } from './qr-image';
 import { digestOf, newSecret } from './secrets';
 import { logEvent } from './security-log';

@@ -1,7 +1,7 @@
 import type { SecurityEventKind, SecurityLogPage } from '@owner-dashboard/shared';
 import type { Db } from '@/database/database';
 import { PAGE_SIZE } from '@/database/keyset';
-import { toIso } from './instants';
+import { toIso } from '@/time/instants';
 
 const EVENTS_KEPT = 100_000;
 

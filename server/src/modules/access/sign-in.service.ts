@@ -5,7 +5,7 @@ import { Refusal } from '@/refusal';
 import type { AccessText } from './access.text';
 import { attempt, type Visitor } from './attempt';
 import { stepOfCode } from './authenticator';
-import { HOUR_MS, MINUTE_MS, toIso, toIsoOrNull } from './instants';
+import { HOUR_MS, MINUTE_MS, toIso, toIsoOrNull } from '@/time/instants';
 import { lockOf, NO_STRIKES, returnTry, spendTry, triesLeft, type Lock, type Strikes } from './lockout';
 import { digestOf, matchesChosen, newSecret } from './secrets';
 import { logEvent } from './security-log';

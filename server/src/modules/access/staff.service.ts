@@ -8,7 +8,7 @@ import { invalid, notFound } from '@/refusal';
 import type { AccessTables } from './access.tables';
 import { enrolmentOf, newOtpSecret } from './authenticator';
 import { endSessionsOf, revokeDevicesOf } from './devices';
-import { toIso, toIsoOrNull } from './instants';
+import { toIso, toIsoOrNull } from '@/time/instants';
 import { lockOf, NO_STRIKES } from './lockout';
 import { hashChosen } from './secrets';
 import { logEvent } from './security-log';

@@ -1,6 +1,6 @@
 import { ipKeyGenerator } from 'express-rate-limit';
 import type { Db } from '@/database/database';
-import { MINUTE_MS } from './instants';
+import { MINUTE_MS } from '@/time/instants';
 
 const ALLOWED = 10;
 const WINDOWS = { pairing_code: MINUTE_MS, password: 15 * MINUTE_MS };

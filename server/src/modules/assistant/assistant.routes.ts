@@ -13,6 +13,7 @@ import { callerOf } from '@/middleware/caller';
 import { formatOf } from '@/middleware/locale';
 import { textField, validate } from '@/middleware/validate';
 import { notFound } from '@/refusal';
+import { toIso } from '@/time/instants';
 import { answersText } from './answers/answers.text';
 import { replyTo, type Question } from './assistant.service';
 import { flagAnswer, keepAnswer, listFlagged } from './flags.service';
@@ -65,7 +66,7 @@ export function assistantRoutes({ database, clock, logger }: AppContext): Module
         role: 'assistant',
         text,
         cards,
-        createdAt: new Date(instant).toISOString(),
+        createdAt: toIso(instant),
         flaggedWrong: false,
         understood: query && { topic: query.topic, scope: query.scope, period: query.period },
         focus: query?.focus,

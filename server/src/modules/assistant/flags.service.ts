@@ -1,6 +1,7 @@
 import { DAY_MS, type FlaggedAnswersPage } from '@owner-dashboard/shared';
 import type { Db } from '@/database/database';
 import { PAGE_SIZE } from '@/database/keyset';
+import { toIso } from '@/time/instants';
 import type { AssistantTables } from './assistant.tables';
 
 const KEPT_MS = { unflagged: 7 * DAY_MS, flagged: 180 * DAY_MS };
@@ -50,8 +51,8 @@ export async function listFlagged(db: Db, offset: number, now: number): Promise<
       answer,
       understood,
       staffName: row.staff_name,
-      askedAt: new Date(row.asked_at).toISOString(),
-      flaggedAt: new Date(row.flagged_at ?? row.asked_at).toISOString(),
+      askedAt: toIso(row.asked_at),
+      flaggedAt: toIso(row.flagged_at ?? row.asked_at),
     })),
     nextCursor: rows.length > PAGE_SIZE ? String(offset + PAGE_SIZE) : null,
   };

@@ -3,7 +3,7 @@ import type { Db } from '@/database/database';
 import { listBranches, listBrands, type BranchRow, type BrandRow } from './company.repository';
 import { nameIn } from './names';
 
-export type NamedBrand = BrandRow & { label: string };
+type NamedBrand = BrandRow & { label: string };
 export type NamedBranch = BranchRow & { label: string };
 
 /** The company's branches, and the brands that have any, each labelled for the reader. */

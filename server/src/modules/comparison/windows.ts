@@ -26,7 +26,7 @@ export interface WindowPair {
   earlier: Window | null;
 }
 
-export const wholeDays = (from: Day, to: Day): Window => ({ from, to, cut: LAST_MINUTE });
+const wholeDays = (from: Day, to: Day): Window => ({ from, to, cut: LAST_MINUTE });
 export const wholeMonth = (month: Month): Window => wholeDays(firstDayOf(month), lastDayOf(month));
 export const endOf = ({ to, cut }: Window): Moment => ({ day: to, minute: cut });
 

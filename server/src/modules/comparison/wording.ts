@@ -7,6 +7,7 @@ import {
   type Windows,
 } from '@owner-dashboard/shared';
 import { firstDayOf, isoDay, januaryOf, LAST_MINUTE, lastDayOf, monthOf } from '@/time/calendar';
+import { MINUTE_MS, toIso } from '@/time/instants';
 import { isAfter, type Moment } from '@/time/wall-clock';
 import { comparisonText } from './comparison.text';
 import type { MissingRecords } from './records';
@@ -50,7 +51,7 @@ export class Wording {
   windows({ current, earlier }: WindowPair): Windows {
     const spelled = (window: Window): TimeWindow => ({
       from: `${isoDay(window.from)}T00:00`,
-      to: `${isoDay(window.to)}T${new Date(window.cut * 60_000).toISOString().slice(11, 16)}`,
+      to: `${isoDay(window.to)}T${toIso(window.cut * MINUTE_MS).slice(11, 16)}`,
       label: this.window(window),
     });
     return { current: spelled(current), earlier: earlier && spelled(earlier) };

@@ -6,8 +6,6 @@ import { following, type Position } from '@/database/keyset';
 import type { Days } from '@/time/calendar';
 import type { CostRow } from './costs.tables';
 
-export type { Days };
-
 export type CostValues = Pick<CostRow, 'branch_id' | 'day' | 'category' | 'amount'>;
 
 /** The costs of one category at one branch. `day` is the latest of their dates. */

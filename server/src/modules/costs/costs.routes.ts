@@ -7,8 +7,8 @@ import { PAGE_SIZE, pageOf, type Position } from '@/database/keyset';
 import { branchIdField, cursorField, optionalTextField } from '@/middleware/record-fields';
 import { batchField, dayField, moneyField, parseId, recordIdField, validate } from '@/middleware/validate';
 import { wholeMonth } from '@/modules/comparison/windows';
-import { monthOf, parseDay } from '@/time/calendar';
-import { listCosts, type Days } from './costs.repository';
+import { monthOf, parseDay, type Days } from '@/time/calendar';
+import { listCosts } from './costs.repository';
 import {
   correctCost,
   costView,

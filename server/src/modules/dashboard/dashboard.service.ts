@@ -5,13 +5,14 @@ import { needsALook } from '@/modules/comparison/trading';
 import type { Figures } from '@/modules/figures/figures';
 import { lineFor } from '@/modules/figures/line';
 import { inboxStanding } from '@/modules/inbox/inbox.repository';
+import { toIso } from '@/time/instants';
 import { gridFor } from './tiles.service';
 
 export type Hero = Omit<Dashboard, 'tiles' | 'unread' | 'inboxSequence'>;
 
 export async function heroFor(figures: Figures, period: Period): Promise<Hero> {
   const { comparison, verdict, windows } = await figures.compare(period);
-  const asOf = new Date(figures.instant).toISOString();
+  const asOf = toIso(figures.instant);
   return {
     scope: figures.scope,
     period,

@@ -2,6 +2,7 @@ import { defineText, type Period, type Tile, type TilePage } from '@owner-dashbo
 import type { PeriodChoice } from '@/modules/comparison/windows';
 import type { Figures } from '@/modules/figures/figures';
 import { notFound } from '@/refusal';
+import { toIso } from '@/time/instants';
 import { findTile, homeTileIds } from './registry';
 import { listCustomCards } from './tiles.repository';
 
@@ -36,7 +37,7 @@ export async function tilePage(figures: Figures, id: string, period: PeriodChoic
     title: known.definition.title(figures.format),
     ...answer,
     detail: await detail(),
-    asOf: new Date(figures.instant).toISOString(),
+    asOf: toIso(figures.instant),
     utcOffset: figures.utcOffset,
   };
 }

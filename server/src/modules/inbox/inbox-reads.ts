@@ -1,4 +1,4 @@
-import type { InboxItem, Language } from '@owner-dashboard/shared';
+import type { Format, InboxItem } from '@owner-dashboard/shared';
 import type { Db } from '@/database/database';
 import type { Window } from '@/modules/comparison/windows';
 import { instantOf } from '@/time/wall-clock';
@@ -14,7 +14,7 @@ export interface InboxReader {
   scope: { kind: string };
   branches: readonly { id: number }[];
   company: { timeZone: string };
-  format: { language: Language };
+  format: Format;
 }
 
 /** `{ status: 'open' }`, or `{ kind: 'review', window }`. */
@@ -42,6 +42,6 @@ export async function listInScope(
   question: ItemQuestion,
   limit: number,
 ): Promise<InboxItem[]> {
-  const view = await inboxView(reader.db, reader.format.language);
+  const view = await inboxView(reader.db, reader.format);
   return (await listRows(reader.db, filterFor(reader, question), limit)).map(view.forPhone);
 }

@@ -1,14 +1,14 @@
 import {
   toRiyals,
   type DayClose,
+  type Format,
   type InboxItem,
-  type Language,
   type OfficeInboxItem,
 } from '@owner-dashboard/shared';
 import type { Db } from '@/database/database';
-import { formatFor } from '@/middleware/locale';
 import { requireCompany } from '@/modules/company/company.repository';
 import { loadDirectory } from '@/modules/company/directory';
+import { toIso, toIsoOrNull } from '@/time/instants';
 import { momentOf, utcOffsetAt } from '@/time/wall-clock';
 import type { Content, Drawer, InboxRow } from './inbox.tables';
 import { inboxText } from './inbox.text';
@@ -31,19 +31,16 @@ function toDayClose({ float, expected, counted, payments }: Drawer): DayClose {
   };
 }
 
-const isoOrNull = (instant: number | null): string | null =>
-  instant === null ? null : new Date(instant).toISOString();
-
 export interface InboxView {
   forPhone(row: InboxRow): InboxItem;
   forOffice(row: InboxRow): OfficeInboxItem;
 }
 
 /** Turns stored items into the wire's, with branch names in the reader's language. */
-export async function inboxView(db: Db, language: Language, arabicDigits = false): Promise<InboxView> {
+export async function inboxView(db: Db, format: Format): Promise<InboxView> {
   const { timeZone } = await requireCompany(db);
-  const { branches } = await loadDirectory(db, language);
-  const text = inboxText(formatFor({ language, arabicDigits }));
+  const { branches } = await loadDirectory(db, format.language);
+  const text = inboxText(format);
   const wordsOf = ({ title, body, correctsItemOf }: Content): Pick<InboxItem, 'title' | 'body'> => {
     if (correctsItemOf === undefined) return { title, body };
     const why = text.changedSinceHandled(momentOf(correctsItemOf, timeZone).day);
@@ -57,7 +54,7 @@ export async function inboxView(db: Db, language: Language, arabicDigits = false
       ...wordsOf(content),
       branchId: row.branch_id === null ? null : String(row.branch_id),
       branchName: branches.find(({ id }) => id === row.branch_id)?.label ?? null,
-      createdAt: new Date(row.created_at).toISOString(),
+      createdAt: toIso(row.created_at),
       utcOffset: utcOffsetAt(row.created_at, timeZone),
       status: row.status,
       read: !row.unread,
@@ -75,8 +72,8 @@ export async function inboxView(db: Db, language: Language, arabicDigits = false
       ...forPhone(row),
       revision: row.revision,
       handledBy: row.handled_by,
-      handledAt: isoOrNull(row.handled_at),
-      decidedAt: isoOrNull(row.decided_at),
+      handledAt: toIsoOrNull(row.handled_at),
+      decidedAt: toIsoOrNull(row.decided_at),
     }),
   };
 }

@@ -18,11 +18,11 @@ export function inboxRoutes({ database, clock }: AppContext): ModuleRoutes {
     (shape: keyof InboxView): RequestHandler =>
     async (request, response) => {
       const { cursor, ...filter } = validate(listSchema, request.query);
-      const { language, arabicDigits } = shape === 'forPhone' ? formatOf(request) : ENGLISH;
+      const format = shape === 'forPhone' ? formatOf(request) : ENGLISH;
       const page = await database.read(async (db) => {
         const found = await listRows(db, filter, PAGE_SIZE + 1, cursor);
         const { rows, nextCursor } = pageOf(found, (row) => [row.created_at, row.sequence]);
-        const view = await inboxView(db, language, arabicDigits);
+        const view = await inboxView(db, format);
         return { items: rows.map((row) => view[shape](row)), nextCursor };
       });
       response.json(page);
@@ -37,7 +37,7 @@ export function inboxRoutes({ database, clock }: AppContext): ModuleRoutes {
       const format = formatOf(request);
       const item = await database[change ? 'write' : 'read'](async (db) => {
         const row = await requireItem(db, request.params.id, format);
-        const view = await inboxView(db, format.language, format.arabicDigits);
+        const view = await inboxView(db, format);
         return view.forPhone(change ? await change(db, row, request, format) : row);
       });
       response.json(item);
@@ -64,7 +64,7 @@ export function inboxRoutes({ database, clock }: AppContext): ModuleRoutes {
   });
 
   const asOffice = (work: (db: Db) => Promise<InboxRow>): Promise<object> =>
-    database.write(async (db) => (await inboxView(db, ENGLISH.language)).forOffice(await work(db)));
+    database.write(async (db) => (await inboxView(db, ENGLISH)).forOffice(await work(db)));
 
   const office = Router()
     .get('/inbox', list('forOffice'))

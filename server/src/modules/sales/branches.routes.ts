@@ -7,6 +7,7 @@ import { textField, validate } from '@/middleware/validate';
 import { findLogo, listBranches, listBrands, requireCompany } from '@/modules/company/company.repository';
 import { conflict, invalid } from '@/refusal';
 import { isoDay } from '@/time/calendar';
+import { toIso } from '@/time/instants';
 import { cutAt, isTimeZone } from '@/time/wall-clock';
 import { findLastSale, hasSales } from './sales.repository';
 
@@ -17,7 +18,7 @@ const byName = (a: { name: string }, b: { name: string }): number => a.name.loca
 async function describeCompany(db: Db, now: number): Promise<OfficeCompany> {
   const { name, timeZone } = await requireCompany(db);
   const logo = await findLogo(db);
-  return { name, logo, timeZone, hasSales: await hasSales(db), now: new Date(now).toISOString() };
+  return { name, logo, timeZone, hasSales: await hasSales(db), now: toIso(now) };
 }
 
 async function describeDirectory(db: Db, now: number): Promise<OfficeDirectory> {
@@ -31,7 +32,7 @@ async function describeDirectory(db: Db, now: number): Promise<OfficeDirectory> 
       name: row.name,
       nameAr: row.name_ar,
       closedFrom: row.closed_from === null ? null : isoDay(row.closed_from),
-      lastSaleAt: lastSale ? new Date(lastSale.at).toISOString() : null,
+      lastSaleAt: lastSale ? toIso(lastSale.at) : null,
     });
   }
   const brands = (await listBrands(db)).map((row) => ({
