@@ -81,6 +81,19 @@ test('a scope that the server no longer knows falls back to all branches', async
   await heroShowing(frame, 'QAR 100.00');
 });
 
+test('a branch that Head Office renames has its new name on Home and on its pages', async () => {
+  const { frame, panel } = await openPhone(newPage, company);
+  await chooseScope(frame, 'West Bay');
+  const hero = await heroShowing(frame, 'QAR 100.00');
+  const id = (await company.scopeOf('West Bay')).replace('branch:', '');
+  await ok(company.office.patch(`/office/api/branches/${id}`, { name: 'Corniche' }));
+  await panel.poll();
+  await frame.getByRole('button', { name: 'Brand or branch: Corniche' }).waitFor();
+  await hero.getByTestId('hero-takings').click();
+  await frame.getByRole('button', { name: 'Back' }).waitFor();
+  expect(await frame.innerText()).not.toContain('West Bay');
+});
+
 test('Back returns to the same place, and an empty grid says why', async () => {
   await showTiles(BUILT_IN_TILES);
   const { frame, panel } = await openPhone(newPage, company);

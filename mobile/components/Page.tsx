@@ -5,8 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useText } from '../context/LocaleContext';
 import { commonText } from '../i18n/common';
 import { palette, space } from '../theme';
-import { Icon } from './Icon';
-import { Tappable } from './Tappable';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 /** The ground of every screen: clear of the status bar, the home bar and the keyboard. */
@@ -44,9 +43,7 @@ export function Page({
   return (
     <Screen>
       <View style={styles.header}>
-        <Tappable aria-label={text.back} onPress={() => navigation.goBack()} style={styles.back}>
-          <Icon name="chevron-back" size={24} />
-        </Tappable>
+        <IconButton name="chevron-back" size={24} label={text.back} onPress={() => navigation.goBack()} />
         <View style={styles.title}>
           <Text role="heading" variant="figure">
             {title}
@@ -73,6 +70,5 @@ const styles = StyleSheet.create({
     paddingEnd: space.gutter,
     paddingVertical: space.sm,
   },
-  back: { alignItems: 'center', justifyContent: 'center' },
   title: { flex: 1 },
 });

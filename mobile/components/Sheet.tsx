@@ -2,7 +2,6 @@ import {
   createContext,
   memo,
   useCallback,
-  useContext,
   useEffect,
   useLayoutEffect,
   useState,
@@ -11,14 +10,11 @@ import {
 } from 'react';
 import { Animated, Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useText } from '../context/LocaleContext';
 import { useHardwareBack } from '../hooks/useHardwareBack';
-import { commonText } from '../i18n/common';
+import { useProvided } from '../hooks/useProvided';
 import { afterPaint } from '../services/afterPaint';
 import { palette, radius, space } from '../theme';
-import { Icon } from './Icon';
-import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { ClosableHeader } from './ClosableHeader';
 import { Veil } from './Veil';
 
 interface PanelProps {
@@ -58,8 +54,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
 
 /** A bottom sheet whose content scrolls. It may sit anywhere in a screen. */
 export function Sheet({ visible, title, onClose, children }: PanelProps & { visible: boolean }): null {
-  const show = useContext(ShowSheet);
-  if (!show) throw new Error('Sheet needs a SheetHost above it.');
+  const show = useProvided(ShowSheet);
   useLayoutEffect(() => {
     if (!visible) return;
     show({ title, onClose, children });
@@ -69,7 +64,6 @@ export function Sheet({ visible, title, onClose, children }: PanelProps & { visi
 }
 
 const Panel = memo(function Panel({ title, onClose, children }: PanelProps) {
-  const text = useText(commonText);
   const { bottom } = useSafeAreaInsets();
   const [drop] = useState(() => new Animated.Value(space.xl));
   useHardwareBack(onClose);
@@ -90,14 +84,7 @@ const Panel = memo(function Panel({ title, onClose, children }: PanelProps) {
         onAccessibilityEscape={onClose}
         style={[styles.panel, { transform: [{ translateY: drop }] }]}
       >
-        <View style={styles.header}>
-          <Text role="heading" variant="figure" style={styles.title}>
-            {title}
-          </Text>
-          <Tappable aria-label={text.close} onPress={onClose} style={styles.close}>
-            <Icon name="close" size={24} />
-          </Tappable>
-        </View>
+        <ClosableHeader title={title} onClose={onClose} />
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingHorizontal: space.gutter, paddingBottom: space.gutter + bottom }}
@@ -116,17 +103,9 @@ const styles = StyleSheet.create({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
   panel: {
     maxHeight: '85%',
+    paddingTop: space.xs,
     backgroundColor: palette.card,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingStart: space.gutter,
-    paddingEnd: space.sm,
-    paddingVertical: space.gap,
-  },
-  title: { flex: 1 },
-  close: { alignItems: 'center', justifyContent: 'center' },
 });

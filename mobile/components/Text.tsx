@@ -6,7 +6,8 @@ import { palette, textStyles, type Ink } from '../theme';
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
   ink?: Ink;
-  align?: 'start' | 'center';
+  /** `asWritten` is for what guests, staff and the owner write, which may not be in the app's language. */
+  align?: 'start' | 'center' | 'asWritten';
 }
 
 export function Text({
@@ -21,7 +22,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={2}
       {...rest}
-      style={[variants[variant], inks[ink], styles[direction], align === 'center' && styles.centred, style]}
+      style={[variants[variant], inks[ink], styles[direction], align !== 'start' && styles[align], style]}
     />
   );
 }
@@ -36,5 +37,6 @@ const styles = StyleSheet.create({
   ltr: { minWidth: 0, writingDirection: 'ltr', textAlign: 'left' },
   // On a phone 'left' already means the start of the line. In a browser it means the left.
   rtl: { minWidth: 0, writingDirection: 'rtl', textAlign: Platform.OS === 'web' ? 'right' : 'left' },
-  centred: { textAlign: 'center' },
+  center: { textAlign: 'center' },
+  asWritten: { writingDirection: 'auto', textAlign: 'auto' },
 });

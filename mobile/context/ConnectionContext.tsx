@@ -2,13 +2,14 @@ import { hostOf } from '@owner-dashboard/shared';
 import {
   createContext,
   useCallback,
-  useContext,
   useEffect,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { useProvided } from '../hooks/useProvided';
 import type { ApiCall } from '../services/api.types';
 import { showsFigures, stageOf, type Pairing } from '../session/gate';
 import type { Connection } from './connection.types';
@@ -36,9 +37,14 @@ export function ConnectionProvider({
     [keeper, language],
   );
   const refreshCompany = useCallback(() => void keeper.refreshCompany(language), [keeper, language]);
+  // An unlock or a change of network makes a refresh due, but it waits while the app is in the background.
+  const due = useRef(true);
+  useEffect(() => void (due.current = true), [open, online, refreshCompany]);
   useEffect(() => {
-    if (open) refreshCompany();
-  }, [open, online, refreshCompany]);
+    if (!active || !due.current) return;
+    due.current = false;
+    refreshCompany();
+  }, [active, online, refreshCompany]);
 
   const connection = useMemo<Connection>(
     () => ({
@@ -57,8 +63,4 @@ export function ConnectionProvider({
   return <ConnectionContext value={connection}>{children}</ConnectionContext>;
 }
 
-export function useConnection(): Connection {
-  const connection = useContext(ConnectionContext);
-  if (!connection) throw new Error('useConnection works only behind the gate.');
-  return connection;
-}
+export const useConnection = (): Connection => useProvided(ConnectionContext);

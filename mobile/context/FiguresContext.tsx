@@ -1,7 +1,6 @@
 import { scopeKey, type Period, type Scope, type ScopeKey } from '@owner-dashboard/shared';
 import {
   createContext,
-  useContext,
   useMemo,
   useRef,
   useState,
@@ -9,6 +8,7 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
+import { useProvided } from '../hooks/useProvided';
 
 /** What Home, the tile pages and the assistant are all looking at. */
 export interface Figures {
@@ -43,8 +43,4 @@ export function FiguresProvider({ children }: { children: ReactNode }): ReactEle
   return <FiguresContext value={figures}>{children}</FiguresContext>;
 }
 
-export function useFigures(): Figures {
-  const figures = useContext(FiguresContext);
-  if (!figures) throw new Error('useFigures needs a FiguresProvider above it.');
-  return figures;
-}
+export const useFigures = (): Figures => useProvided(FiguresContext);

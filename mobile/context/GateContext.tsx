@@ -1,13 +1,13 @@
 import { localeTag } from '@owner-dashboard/shared';
 import {
   createContext,
-  useContext,
   useEffect,
   useState,
   useSyncExternalStore,
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { useProvided } from '../hooks/useProvided';
 import { Gatekeeper, type PhoneState } from '../services/gatekeeper';
 import { useLocale } from './LocaleContext';
 
@@ -21,8 +21,7 @@ export function GateProvider({ children }: { children: ReactNode }): ReactElemen
 
 /** For the gate's own screens. Those behind it use `useConnection`. `language` is for `Accept-Language`. */
 export function useGate(): PhoneState & { keeper: Gatekeeper; language: string } {
-  const keeper = useContext(GateContext);
-  if (!keeper) throw new Error('useGate needs a GateProvider above it.');
+  const keeper = useProvided(GateContext);
   const state = useSyncExternalStore(keeper.state.subscribe, keeper.state.get);
   return { ...state, keeper, language: localeTag(useLocale().format) };
 }

@@ -40,3 +40,12 @@ test('a chosen language turns the layout at once, and outlasts a restart', () =>
   expect(forceRTL).toHaveBeenLastCalledWith(true);
   expect(open(['en']).current.language).toBe('ar');
 });
+
+test('on a full phone the language still changes', () => {
+  jest.spyOn(Storage, 'setItemSync').mockImplementationOnce(() => {
+    throw new Error('database or disk is full');
+  });
+  const locale = open(['en']);
+  act(() => locale.current.setLanguage('ar'));
+  expect(locale.current.language).toBe('ar');
+});

@@ -1,18 +1,11 @@
 import { createFormat, LANGUAGES, type Format, type Language, type TextTable } from '@owner-dashboard/shared';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { Platform, View } from 'react-native';
+import { createContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Directed } from '../components/Directed';
+import { useProvided } from '../hooks/useProvided';
 import { deviceLocale, setSystemDirection } from '../services/device/locale';
 import { preferences } from '../services/device/preferences';
 
-export interface LocaleState {
+interface LocaleState {
   language: Language;
   direction: 'ltr' | 'rtl';
   format: Format;
@@ -43,23 +36,16 @@ export function LocaleProvider({ children }: { children: ReactNode }): ReactElem
   );
   useEffect(() => setSystemDirection(direction), [direction]);
 
-  // A browser takes its direction from an attribute, and a phone from a style.
-  const root =
-    Platform.OS === 'web'
-      ? { dir: direction, lang: language, style: { flex: 1 } }
-      : { style: { flex: 1, direction } as const };
   return (
     <LocaleContext value={state}>
-      <View {...root}>{children}</View>
+      <Directed direction={direction} lang={language} style={{ flex: 1 }}>
+        {children}
+      </Directed>
     </LocaleContext>
   );
 }
 
-export function useLocale(): LocaleState {
-  const state = useContext(LocaleContext);
-  if (!state) throw new Error('useLocale needs a LocaleProvider above it.');
-  return state;
-}
+export const useLocale = (): LocaleState => useProvided(LocaleContext);
 
 export function useText<Strings>(table: TextTable<Strings>): Strings {
   return table(useLocale().format);

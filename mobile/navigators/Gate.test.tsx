@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import ScreenCapture from 'expo-screen-capture/build/ExpoScreenCapture';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import * as app from '../test/app';
@@ -66,6 +66,25 @@ describe('the lock', () => {
   );
 
   if (Platform.OS === 'android') {
+    test('Back leaves the app, and does not close a sheet behind the lock', async () => {
+      const handlers = new Set();
+      const listen = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+        handlers.add(handler);
+        return { remove: () => handlers.delete(handler) };
+      });
+      const exit = jest.spyOn(BackHandler, 'exitApp');
+      await app.tap(/^Period/);
+      await app.leave();
+      await app.pass(120_000);
+      await app.comeBack();
+      await app.happen(() => fakePhone.setOnline(false));
+      await app.happen([...handlers].at(-1));
+      expect(exit).toHaveBeenCalledTimes(1);
+      await app.answerPrompt(true);
+      expect(shows('Last 7 days')).toBe(true);
+      listen.mockRestore();
+    });
+
     test('a prompt that was lost with its window does not block the next one', async () => {
       await app.relaunch();
       await app.relaunch();
@@ -134,6 +153,18 @@ if (Platform.OS === 'ios') {
       expect(outside.findAllByType(SafeAreaProvider)).toHaveLength(1);
   });
 }
+
+test('a change of network in the background sends nothing until the app is back', async () => {
+  await app.leave();
+  await app.happen(() => fakePhone.setOnline(false));
+  await app.pass(120_000);
+  fakeServer.requests = [];
+  await app.happen(() => fakePhone.setOnline(true));
+  await app.comeBack();
+  expect(fakeServer.requests).toEqual([]);
+  await app.answerPrompt(true);
+  expect(fakeServer.count('/company')).toBe(1);
+});
 
 describe('storage', () => {
   test('that cannot be read is retried, not taken as unpaired', async () => {

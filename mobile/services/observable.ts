@@ -1,4 +1,4 @@
-export interface Observable<Value> {
+interface Observable<Value> {
   get: () => Value;
   set: (change: Partial<Value>) => void;
   subscribe: (listener: () => void) => () => void;

@@ -1,6 +1,6 @@
 import type { OwnerSession } from '@owner-dashboard/shared';
 
-export const LOCK_AFTER_MS = 60_000;
+const LOCK_AFTER_MS = 60_000;
 /** The two clocks are read a moment apart, and a network time update nudges the wall clock. */
 const CLOCK_SLACK_MS = 2_000;
 

@@ -21,7 +21,7 @@ export function parseLocaleTag(tag: string): Locale {
 }
 
 /** Arabic's plural forms. `zero` falls back to `other`. */
-export interface ArabicForms {
+interface ArabicForms {
   zero?: string;
   one: string;
   two: string;

@@ -9,8 +9,8 @@ export interface PairingLink {
   code: string;
 }
 
-export type AddressFault = 'empty' | 'not_https' | 'has_user' | 'malformed';
-export type ParsedAddress = { ok: true; address: string } | { ok: false; fault: AddressFault };
+type AddressFault = 'empty' | 'not_https' | 'has_user' | 'malformed';
+type ParsedAddress = { ok: true; address: string } | { ok: false; fault: AddressFault };
 
 const LINK_MARK = '/pair#';
 const SCHEME = /^([a-z][a-z\d+.-]*):\/\//i;

@@ -7,7 +7,7 @@ import { Text } from '../Text';
 import { useTextScale } from './FigureText';
 
 /** Null is "No fair comparison". */
-export function changeLook(percent: Comparison['changePercent']): { icon: IconName; ink: Ink } {
+function changeLook(percent: Comparison['changePercent']): { icon: IconName; ink: Ink } {
   if (percent === null) return { icon: 'remove-circle-outline', ink: 'slate' };
   if (percent === 0) return { icon: 'reorder-two-outline', ink: 'slate' };
   return percent > 0 ? { icon: 'arrow-up', ink: 'green' } : { icon: 'arrow-down', ink: 'red' };

@@ -1,9 +1,10 @@
 import type { Axis, SeriesPoint } from '@owner-dashboard/shared';
 import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useLocale, useText } from '../../context/LocaleContext';
 import { figuresText } from '../../i18n/figures';
 import { cardSurface, palette, radius, space } from '../../theme';
+import { Directed } from '../Directed';
 import { Text } from '../Text';
 import { BarPlot } from './BarPlot';
 import { ChartKey } from './ChartKey';
@@ -17,11 +18,6 @@ const TICK_WIDTH = 72;
 const EDGE_SHARE = 0.05;
 /** A finger hides what it touches, so a reading stays a while after it lifts. */
 const READING_MS = 4000;
-/** A browser takes direction from an attribute, and a phone from a style. */
-const LEFT_TO_RIGHT = Platform.select({
-  web: { dir: 'ltr' },
-  default: { style: { direction: 'ltr' as const } },
-});
 
 interface ChartProps {
   kind: 'line' | 'bars';
@@ -125,21 +121,19 @@ export const Chart = memo(function Chart({ kind, series, compareSeries, axis, on
       onResponderTerminate={() => setTouch(null)}
       style={styles.chart}
     >
-      <View {...LEFT_TO_RIGHT} aria-hidden>
-        <View style={styles.drawing}>
-          <Grid inks={inks} />
-          {touched && kind === 'line' && (
-            <View style={[styles.cursor, { left: touchedAt, backgroundColor: palette[inks.line] }]} />
-          )}
-          {width > 0 && <Plot pairs={pairs} axis={axis} width={width} inks={inks} touched={touched} />}
-          {width > 0 && <Ticks axis={axis} width={width} inks={inks} />}
-          {touched && (
-            <View style={[styles.readingPlace, touchedAt < width / 2 && styles.farSide]}>
-              <Reading pair={touched} kind={kind} />
-            </View>
-          )}
-        </View>
-      </View>
+      <Directed direction="ltr" aria-hidden style={styles.drawing}>
+        <Grid inks={inks} />
+        {touched && kind === 'line' && (
+          <View style={[styles.cursor, { left: touchedAt, backgroundColor: palette[inks.line] }]} />
+        )}
+        {width > 0 && <Plot pairs={pairs} axis={axis} width={width} inks={inks} touched={touched} />}
+        {width > 0 && <Ticks axis={axis} width={width} inks={inks} />}
+        {touched && (
+          <View style={[styles.readingPlace, touchedAt < width / 2 && styles.farSide]}>
+            <Reading pair={touched} kind={kind} />
+          </View>
+        )}
+      </Directed>
     </View>
   );
 });

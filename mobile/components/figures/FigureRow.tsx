@@ -26,7 +26,7 @@ function ReviewRow({ row }: { row: DetailRow }): ReactElement {
         </Text>
         {row.value !== null && <Stars count={row.value} />}
       </View>
-      <Text style={styles.guestWords}>{row.text}</Text>
+      <Text align="asWritten">{row.text}</Text>
       <Note>{row.caption}</Note>
     </View>
   );
@@ -76,6 +76,4 @@ const styles = StyleSheet.create({
   },
   shortTrack: { width: '48%' },
   bar: { height: '100%', borderRadius: radius.round, backgroundColor: palette.brand },
-  // A guest writes in their own language, whichever one the app is in.
-  guestWords: { writingDirection: 'auto', textAlign: 'auto' },
 });

@@ -1,6 +1,7 @@
 import type { Tile } from '@owner-dashboard/shared';
-import { createContext, memo, useContext, type ReactElement } from 'react';
+import { createContext, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useProvided } from '../../hooks/useProvided';
 import { cardSurface, palette, space } from '../../theme';
 import { Tappable } from '../Tappable';
 import { widestAmount } from './amounts';
@@ -21,9 +22,8 @@ interface Opens {
 /** Carries a tile past its frame, so that new figures draw two lines of text again and nothing else. */
 const TileContext = createContext<Tile | null>(null);
 
-function Figures(): ReactElement | null {
-  const tile = useContext(TileContext);
-  if (!tile) return null;
+function Figures(): ReactElement {
+  const tile = useProvided(TileContext);
   const { headline, caption, alert, changePercent = null } = tile;
   // The week-on-week tile leads with its change; the others put theirs in the caption.
   const changeLeads = changePercent !== null && tile.type === 'vs_previous7';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AnswerCard } from '../../components/figures/AnswerCard';
 import { Icon } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
+import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useLocale, useText } from '../../context/LocaleContext';
 import { assistantText } from '../../i18n/assistant';
@@ -35,20 +35,16 @@ export function Answer({ turn, readAloud }: { turn: AssistantTurn; readAloud: Re
         <AnswerCard key={index} tile={card} />
       ))}
       <View style={styles.actions}>
-        <Tappable
-          aria-label={speaking ? text.stopReading : text.readAloud}
+        <IconButton
+          name={speaking ? 'stop-circle' : 'volume-medium-outline'}
+          size={22}
+          ink={speaking ? 'brandStrong' : 'secondary'}
+          label={speaking ? text.stopReading : text.readAloud}
           onPress={speaking ? readAloud.stop : () => readAloud.read(turn.id, spokenText(turn), answeredIn)}
-          style={styles.action}
-        >
-          <Icon
-            name={speaking ? 'stop-circle' : 'volume-medium-outline'}
-            size={22}
-            ink={speaking ? 'brandStrong' : 'secondary'}
-          />
-        </Tappable>
+        />
         {turn.flaggedWrong ? (
           <>
-            <View style={styles.action}>
+            <View style={styles.flagged}>
               <Icon name="thumbs-down" ink="brandStrong" />
             </View>
             <Text role="status" variant="caption" ink="secondary">
@@ -56,14 +52,13 @@ export function Answer({ turn, readAloud }: { turn: AssistantTurn; readAloud: Re
             </Text>
           </>
         ) : (
-          <Tappable
-            aria-label={text.flag}
+          <IconButton
+            name="thumbs-down-outline"
+            ink="secondary"
+            label={text.flag}
             disabled={report === 'sending'}
             onPress={() => void reportWrong()}
-            style={styles.action}
-          >
-            <Icon name="thumbs-down-outline" ink="secondary" />
-          </Tappable>
+          />
         )}
       </View>
       {reading && !speaking && (
@@ -84,5 +79,5 @@ const styles = StyleSheet.create({
   answer: { gap: space.sm },
   // The icons, not their touch targets, line up with the text above.
   actions: { flexDirection: 'row', alignItems: 'center', marginStart: -space.gap, marginVertical: -space.sm },
-  action: { width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  flagged: { width: TOUCH_TARGET, alignItems: 'center' },
 });

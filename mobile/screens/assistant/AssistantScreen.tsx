@@ -1,15 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { ClosableHeader } from '../../components/ClosableHeader';
 import { Screen, Scroller } from '../../components/Page';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
 import { useFigures } from '../../context/FiguresContext';
 import { useText } from '../../context/LocaleContext';
 import { assistantText } from '../../i18n/assistant';
-import { commonText } from '../../i18n/common';
 import type { ScreenProps } from '../../navigators/routes';
-import { space } from '../../theme';
 import { InlineSignIn, useInlineSignIn } from '../connect/InlineSignIn';
 import { Composer } from './Composer';
 import { useConversation } from './ConversationContext';
@@ -18,7 +13,6 @@ import { useReadAloud } from './useReadAloud';
 
 export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>): ReactElement {
   const text = useText(assistantText);
-  const common = useText(commonText);
   const { scope, period } = useFigures();
   const { turns, pending, ask } = useConversation();
   const { needed } = useInlineSignIn();
@@ -31,14 +25,7 @@ export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>): React
 
   return (
     <Screen>
-      <View style={styles.header}>
-        <Text role="heading" variant="figure" style={styles.title}>
-          {text.title}
-        </Text>
-        <Tappable aria-label={common.close} onPress={() => navigation.goBack()} style={styles.close}>
-          <Icon name="close" size={24} />
-        </Tappable>
-      </View>
+      <ClosableHeader title={text.title} onClose={() => navigation.goBack()} />
       {needed ? (
         // Earlier answers hold figures, so they stay hidden until the owner has signed in again.
         <Scroller>
@@ -54,15 +41,3 @@ export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>): React
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingStart: space.gutter,
-    paddingEnd: space.sm,
-    paddingVertical: space.sm,
-  },
-  title: { flex: 1 },
-  close: { alignItems: 'center', justifyContent: 'center' },
-});

@@ -1,15 +1,8 @@
 import { CONTEXT_TURNS, type AssistantQuestion, type AssistantTurn } from '@owner-dashboard/shared';
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useConnection } from '../../context/ConnectionContext';
 import { useLocale } from '../../context/LocaleContext';
+import { useProvided } from '../../hooks/useProvided';
 
 /** The question that has no answer yet. */
 interface Pending {
@@ -91,8 +84,4 @@ export function ConversationProvider({ children }: { children: ReactNode }): Rea
   return <ConversationContext value={conversation}>{children}</ConversationContext>;
 }
 
-export function useConversation(): Conversation {
-  const conversation = useContext(ConversationContext);
-  if (!conversation) throw new Error('useConversation needs a ConversationProvider above it.');
-  return conversation;
-}
+export const useConversation = (): Conversation => useProvided(ConversationContext);

@@ -91,7 +91,7 @@ export function Messages({ readAloud }: { readAloud: ReadAloud }): ReactElement 
 export function Question({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.question}>
-      <Text ink="onSolid" style={styles.asTyped}>
+      <Text ink="onSolid" align="asWritten">
         {text}
       </Text>
     </View>
@@ -102,7 +102,6 @@ const styles = StyleSheet.create({
   welcome: { alignItems: 'center', gap: space.sm, paddingVertical: space.lg },
   starter: { ...cardSurface, padding: space.md },
   messages: { gap: space.gutter, paddingHorizontal: space.gutter, paddingVertical: space.sm },
-  asTyped: { writingDirection: 'auto', textAlign: 'auto' },
   exchange: { gap: space.gap },
   question: {
     alignSelf: 'flex-end',

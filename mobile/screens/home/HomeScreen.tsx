@@ -47,6 +47,10 @@ function Home({ navigation }: ScreenProps<'Home'>): ReactElement {
   useEffect(() => {
     if (scopeGone) chooseScope(null);
   }, [scopeGone, chooseScope]);
+  const renamed = live && dashboard && scopeName !== null && dashboard.scope.label !== scopeName;
+  useEffect(() => {
+    if (renamed) chooseScope(dashboard.scope);
+  }, [renamed, dashboard, chooseScope]);
 
   // The count belongs to no scope or period, so an older snapshot of another one must not turn it back.
   const unread = useRef<number | null>(null);
@@ -71,10 +75,7 @@ function Home({ navigation }: ScreenProps<'Home'>): ReactElement {
         ownerName={ownerName}
         unread={unread.current ?? 0}
       />
-      <Filters
-        scopeLabel={scopeName === null ? text.allBranches : (dashboard?.scope.label ?? scopeName)}
-        periodLabel={dates ?? text.periods[period]}
-      />
+      <Filters scopeLabel={scopeName ?? text.allBranches} periodLabel={dates ?? text.periods[period]} />
       {showBanner && <NotLiveBanner updated={updated} />}
       {dashboard ? (
         <>

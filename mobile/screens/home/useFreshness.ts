@@ -8,7 +8,7 @@ import { isFromAnotherDay, stampLabel, type Stamp } from './companyTime';
 const BANNER_DELAY_MS = 700;
 const TICK_MS = 30_000;
 
-export interface Freshness {
+interface Freshness {
   /** The server's time, as nearly as the phone knows it. */
   now: number;
   /** The figures were kept from another day, so "today" and "yesterday" would be untrue of them. */

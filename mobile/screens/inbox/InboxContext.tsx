@@ -1,13 +1,6 @@
 import type { InboxItem } from '@owner-dashboard/shared';
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useProvided } from '../../hooks/useProvided';
 import { createPollingPushChannel, type PollingPushChannel } from '../../services/pushChannel';
 import { withProgress } from './items';
 
@@ -35,8 +28,4 @@ export function InboxProvider({ children }: { children: ReactNode }): ReactEleme
   return <InboxContext value={state}>{children}</InboxContext>;
 }
 
-export function useInbox(): InboxState {
-  const state = useContext(InboxContext);
-  if (!state) throw new Error('useInbox needs an InboxProvider above it.');
-  return state;
-}
+export const useInbox = (): InboxState => useProvided(InboxContext);

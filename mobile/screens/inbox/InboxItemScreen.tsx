@@ -72,7 +72,7 @@ export function InboxItemScreen({ route }: ScreenProps<'InboxItem'>): ReactEleme
               </Text>
             </View>
             {!!review.text && (
-              <Text selectable style={styles.asWritten}>
+              <Text selectable align="asWritten">
                 {review.text}
               </Text>
             )}
@@ -80,7 +80,7 @@ export function InboxItemScreen({ route }: ScreenProps<'InboxItem'>): ReactEleme
         )}
         {!!body && body !== review?.text && (
           <Card>
-            <Text selectable style={styles.asWritten}>
+            <Text selectable align="asWritten">
               {body}
             </Text>
           </Card>
@@ -131,6 +131,4 @@ const styles = StyleSheet.create({
   channel: { flexShrink: 1 },
   standing: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
   words: { flex: 1 },
-  // Guests and staff write in their own language, whichever one the app is in.
-  asWritten: { writingDirection: 'auto', textAlign: 'auto' },
 });

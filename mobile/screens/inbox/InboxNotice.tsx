@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useText } from '../../context/LocaleContext';
@@ -51,9 +52,7 @@ export function InboxNotice(): ReactElement | null {
           {notice}
         </Text>
       </Tappable>
-      <Tappable aria-label={close} onPress={() => setShown(false)} style={styles.close}>
-        <Icon name="close" ink="onSolid" />
-      </Tappable>
+      <IconButton name="close" ink="onSolid" label={close} onPress={() => setShown(false)} />
     </View>
   );
 }
@@ -70,5 +69,4 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.gap, paddingStart: space.gap },
   words: { flex: 1 },
-  close: { alignItems: 'center', justifyContent: 'center' },
 });

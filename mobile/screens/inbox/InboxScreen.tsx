@@ -7,6 +7,7 @@ import { NotLiveBanner } from '../../components/NotLiveBanner';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { useText } from '../../context/LocaleContext';
+import { usePull } from '../../hooks/usePull';
 import { inboxText } from '../../i18n/inbox';
 import type { ScreenProps } from '../../navigators/routes';
 import { space } from '../../theme';
@@ -40,13 +41,9 @@ function Items({
 }): ReactElement {
   const text = useText(inboxText);
   const list = useInboxList(kind);
-  const [pulling, setPulling] = useState(false);
+  const pull = usePull(list.refresh);
   if (!list.data) return <Unloaded resource={list} />;
 
-  const pull = (): void => {
-    setPulling(true);
-    void list.refresh().finally(() => setPulling(false));
-  };
   const older = (
     <View style={styles.older}>
       {list.paging === 'failed' && (
@@ -66,8 +63,7 @@ function Items({
     <FlatList
       data={list.data.items}
       renderItem={({ item }) => <InboxRow item={item} onPress={() => onOpen(item)} />}
-      refreshing={pulling}
-      onRefresh={pull}
+      {...pull}
       ListHeaderComponent={list.live || list.loading ? null : <NotLiveBanner />}
       ListEmptyComponent={
         <EmptyState icon="checkmark-done-outline" title={text.empty} hint={text.emptyHint} />

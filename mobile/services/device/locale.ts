@@ -4,7 +4,7 @@ import { I18nManager, Platform } from 'react-native';
 
 const ARABIC_DECIMAL_SEPARATOR = '٫';
 
-export interface DeviceLocale {
+interface DeviceLocale {
   /** The phone's own locale, such as `ar-QA`. */
   tag: string;
   /** The first of the phone's languages that the app speaks, or English. */

@@ -8,7 +8,7 @@ const FIRST_ON_DEVICE_ANDROID = 33;
 
 export type ListeningProblem = 'denied' | 'unheard';
 
-export interface Listener {
+interface Listener {
   onWords: (soFar: string) => void;
   /** Called once, unless the listening was cancelled. */
   onEnd: (outcome: { words: string } | { problem: ListeningProblem }) => void;
