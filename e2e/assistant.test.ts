@@ -133,6 +133,17 @@ test('every starter is answered, and the last ten turns go with each question', 
   expect(await frame.getByText('Sales yesterday', { exact: true }).isVisible()).toBe(true);
 });
 
+test('a question in the other language gets a card that is wholly in that language', async () => {
+  const { button, send, answers } = await openHome();
+  await button('Assistant').click();
+  await send('كم مبيعات اليوم؟');
+  const card = answers.getByTestId('answer-card');
+  const words = await card.innerText();
+  expect(words).toContain('1,950.50 ر.ق');
+  expect(words.replace(/West Bay|Lusail/g, '')).not.toMatch(/[a-z]/i);
+  expect(await card.evaluate((element) => element.matches(':dir(rtl)'))).toBe(true);
+});
+
 test('a question that fails can be tried again, and a wrong answer reaches Head Office', async () => {
   const { page, frame, button, send, answer } = await openHome();
   await button('Assistant').click();

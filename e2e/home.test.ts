@@ -135,3 +135,41 @@ test('awkward names and the largest amounts show whole, as text, on the narrowes
     await goBack(frame);
   }
 });
+
+test('a 5,000-character name is shortened, and leaves the figures beside it in view', async () => {
+  const name = 'Grand Waterfront Terrace '.repeat(200).trim();
+  await company.sell([{ ...sale(name, 900), payments: [{ method: name, amount: 900 }] }]);
+  await showTiles(['payment']);
+  const { frame } = await openPhone(newPage, company, { width: 320 });
+  const longestText = async () =>
+    Math.max(...(await frame.innerText()).split('\n').map((line) => line.length));
+  await frame
+    .getByTestId('tile-payment')
+    .getByText(/^Grand.*… .*90\.0%$/)
+    .waitFor();
+  await frame.getByRole('button', { name: /^Brand or branch/ }).click();
+  expect(await longestText()).toBeLessThan(400);
+  await frame
+    .getByRole('radio', { name: /^Grand/ })
+    .last()
+    .click();
+  await (await heroShowing(frame, 'QAR 900.00')).getByTestId('hero-takings').click();
+  await frame
+    .getByRole('listitem')
+    .getByText(/^Grand/)
+    .first()
+    .waitFor();
+  expect(await longestText()).toBeLessThan(400);
+  expect(await spoiltText(frame)).toEqual([]);
+});
+
+test('the verdict on all takings is not passed off as that of a tile whose amount happens to equal them', async () => {
+  await company.sell([{ ...sale('Lusail', 50), deliveryApp: 'Talabat' }, sale('Lusail', 25, '2026-12-30')]);
+  await showTiles(['delivery_apps']);
+  const { frame } = await openPhone(newPage, company);
+  await chooseScope(frame, 'Lusail');
+  await heroShowing(frame, 'QAR 50.00');
+  await frame.getByTestId('tile-delivery_apps').click();
+  await frame.getByRole('listitem').getByText('Talabat').waitFor();
+  expect(await frame.innerText()).toMatch(/QAR 50\.00[^]*All takings[^]*100\.0% up/);
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { abridge } from './abridge';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -28,7 +29,7 @@ export function Choice({ label, hint, alert, nested, chosen, onPress }: ChoicePr
     >
       <View style={styles.words}>
         <Text variant={nested ? 'body' : 'heading'} ink={ink}>
-          {label}
+          {abridge(label, 'line')}
         </Text>
         {!!hint && (
           <Text variant="caption" ink={alert ? 'brandInk' : 'secondary'}>

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useText } from '../context/LocaleContext';
 import { commonText } from '../i18n/common';
 import { palette, space } from '../theme';
+import { abridge } from './abridge';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -50,7 +51,7 @@ export function Page({
           </Text>
           {!!subtitle && (
             <Text variant="caption" ink="secondary">
-              {subtitle}
+              {abridge(subtitle, 'headline')}
             </Text>
           )}
         </View>

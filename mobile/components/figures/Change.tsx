@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space, textStyles, type Ink } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
+import { keepCutWhole } from './amounts';
 import { useTextScale } from './FigureText';
 
 /** Null is "No fair comparison". */
@@ -32,7 +33,7 @@ export function Change({ percent, label, variant = 'strong', ink }: ChangeProps)
         <Icon name={look.icon} size={fontSize + 1} ink={ink ?? look.ink} />
       </View>
       <Text variant={variant} ink={ink ?? look.ink} style={styles.words}>
-        {label}
+        {keepCutWhole(label)}
       </Text>
     </View>
   );

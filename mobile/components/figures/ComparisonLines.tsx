@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale, useText } from '../../context/LocaleContext';
 import { figuresText } from '../../i18n/figures';
 import { space } from '../../theme';
+import { abridge } from '../abridge';
 import { Text } from '../Text';
 import { keepCutWhole } from './amounts';
 import { Change } from './Change';
@@ -14,7 +15,7 @@ export function Verdict({ comparison, label }: { comparison: Comparison; label: 
   return (
     <View style={styles.lines}>
       <Change variant="verdict" percent={comparison.changePercent} label={label} />
-      {!!comparison.reasonText && <Text ink="secondary">{comparison.reasonText}</Text>}
+      {!!comparison.reasonText && <Text ink="secondary">{abridge(comparison.reasonText, 'sentence')}</Text>}
     </View>
   );
 }

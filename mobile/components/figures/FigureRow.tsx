@@ -2,6 +2,7 @@ import type { DetailRow } from '@owner-dashboard/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, space } from '../../theme';
+import { abridge } from '../abridge';
 import { Text } from '../Text';
 import { keepAmountsWhole } from './amounts';
 import { Change } from './Change';
@@ -12,7 +13,7 @@ function Note({ children }: { children: string | null | undefined }): ReactEleme
   if (!children) return null;
   return (
     <Text variant="caption" ink="secondary">
-      {keepAmountsWhole(children)}
+      {keepAmountsWhole(abridge(children, 'sentence'))}
     </Text>
   );
 }
@@ -22,7 +23,7 @@ function ReviewRow({ row }: { row: DetailRow }): ReactElement {
     <View style={styles.row}>
       <View style={styles.line}>
         <Text variant="strong" style={styles.grow}>
-          {row.label}
+          {abridge(row.label, 'line')}
         </Text>
         {row.value !== null && <Stars count={row.value} />}
       </View>
@@ -42,7 +43,7 @@ export function FigureRow({ row, largestShare }: { row: DetailRow; largestShare:
     <View accessible style={styles.row}>
       <Pair value={row.display} variant={recorded ? 'strong' : 'body'} ink={recorded ? 'text' : 'secondary'}>
         <Text variant="strong" style={styles.grow}>
-          {row.label}
+          {abridge(row.label, 'line')}
         </Text>
       </Pair>
       {(hasBar || comparison) && (

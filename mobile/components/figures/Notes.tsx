@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
+import { abridge } from '../abridge';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { keepAmountsWhole } from './amounts';
@@ -11,7 +12,7 @@ export function Notes({ notes = [] }: { notes?: string[] }): ReactElement[] {
     <View key={note} style={styles.note}>
       <Icon name="information-circle-outline" size={18} ink="secondary" />
       <Text ink="secondary" style={styles.words}>
-        {keepAmountsWhole(note)}
+        {keepAmountsWhole(abridge(note, 'sentence'))}
       </Text>
     </View>
   ));

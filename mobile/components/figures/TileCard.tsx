@@ -3,6 +3,7 @@ import { createContext, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProvided } from '../../hooks/useProvided';
 import { cardSurface, palette, space } from '../../theme';
+import { abridge } from '../abridge';
 import { Tappable } from '../Tappable';
 import { widestAmount } from './amounts';
 import { Change } from './Change';
@@ -33,14 +34,14 @@ function Figures(): ReactElement {
         <Change variant="figure" percent={changePercent} label={headline} />
       ) : (
         <FigureText variant="figure" ink={alert ? 'onSolid' : tile.value === null ? 'secondary' : 'text'}>
-          {headline}
+          {abridge(headline, 'headline')}
         </FigureText>
       )}
       {changePercent !== null && !changeLeads ? (
         <Change variant="caption" percent={changePercent} label={caption} />
       ) : (
         <FigureText variant="caption" ink={alert ? 'onSolid' : 'secondary'}>
-          {caption}
+          {abridge(caption, 'line')}
         </FigureText>
       )}
     </>

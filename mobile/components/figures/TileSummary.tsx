@@ -4,12 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale, useText } from '../../context/LocaleContext';
 import { figuresText } from '../../i18n/figures';
 import { palette, space } from '../../theme';
+import { abridge } from '../abridge';
 import { Text } from '../Text';
 import { isAmount } from './amounts';
 import { Chart } from './Chart';
 import { BothSides, Verdict } from './ComparisonLines';
 import { FigureText } from './FigureText';
 import { Pair } from './Pair';
+
+/** Any other tile's amount can equal the takings only by chance, and the verdict on them is not about it. */
+const OF_TAKINGS = ['takings', 'month_so_far', 'last7'];
 
 /** The top of a tile's page or an answer's card: its window, figure, chart and comparison. */
 export function TileSummary({ tile, dated = false }: { tile: Tile; dated?: boolean }): ReactElement {
@@ -18,8 +22,7 @@ export function TileSummary({ tile, dated = false }: { tile: Tile; dated?: boole
   const { headline, caption, detail } = tile;
   const { comparison, windows, series, axis } = detail ?? {};
   const takings = comparison && format.money(comparison.takings);
-  // The headline may be these very takings, or something else whose window they describe.
-  const leadsWithTakings = headline === takings;
+  const leadsWithTakings = OF_TAKINGS.includes(tile.type) && headline === takings;
   const verdict = comparison && (
     <Verdict comparison={comparison} label={dated ? comparison.changeLabel : comparison.compareLabel} />
   );
@@ -28,8 +31,8 @@ export function TileSummary({ tile, dated = false }: { tile: Tile; dated?: boole
   return (
     <View style={styles.summary}>
       {!!detail?.windowLabel && <Text ink="secondary">{detail.windowLabel}</Text>}
-      <FigureText variant={isAmount(headline) ? 'amount' : 'title'}>{headline}</FigureText>
-      {!!caption && !repeats && <FigureText ink="secondary">{caption}</FigureText>}
+      <FigureText variant={isAmount(headline) ? 'amount' : 'title'}>{abridge(headline, 'line')}</FigureText>
+      {!!caption && !repeats && <FigureText ink="secondary">{abridge(caption, 'line')}</FigureText>}
       {leadsWithTakings && verdict}
       {!!series?.length && axis && (
         <Chart

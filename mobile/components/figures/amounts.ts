@@ -24,7 +24,7 @@ export function keepAmountsWhole(text: string): string {
   return text.replace(AMOUNT, (amount) => amount.replace(' ', '\u00A0'));
 }
 
-/** Makes a long window's label wrap before "to 14:02", not inside it. */
+/** Makes a long window's label or a verdict wrap before "to 14:02", not inside it. */
 export function keepCutWhole(label: string): string {
   return label.replace(/ (?=\S+:\S+$)/, '\u00A0');
 }

@@ -5,7 +5,7 @@ import { AnswerCard } from '../../components/figures/AnswerCard';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { useLocale, useText } from '../../context/LocaleContext';
+import { InLanguage, useLocale, useText } from '../../context/LocaleContext';
 import { assistantText } from '../../i18n/assistant';
 import { space, TOUCH_TARGET } from '../../theme';
 import { useConversation } from './ConversationContext';
@@ -28,12 +28,12 @@ export function Answer({ turn, readAloud }: { turn: AssistantTurn; readAloud: Re
 
   return (
     <View testID="answer" style={styles.answer}>
-      <Text selectable style={{ writingDirection: answeredIn === 'ar' ? 'rtl' : 'ltr' }}>
-        {shownText(turn)}
-      </Text>
-      {turn.cards.map((card, index) => (
-        <AnswerCard key={index} tile={card} />
-      ))}
+      <InLanguage language={answeredIn} style={styles.answer}>
+        <Text selectable>{shownText(turn)}</Text>
+        {turn.cards.map((card, index) => (
+          <AnswerCard key={index} tile={card} />
+        ))}
+      </InLanguage>
       <View style={styles.actions}>
         <IconButton
           name={speaking ? 'stop-circle' : 'volume-medium-outline'}

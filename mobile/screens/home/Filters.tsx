@@ -1,6 +1,7 @@
 import { PERIODS } from '@owner-dashboard/shared';
 import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { abridge } from '../../components/abridge';
 import { Choice } from '../../components/Choice';
 import { Icon, type IconName } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
@@ -23,9 +24,9 @@ interface PickerChipProps {
 const PickerChip = memo(function PickerChip({ icon, title, choice, onPress }: PickerChipProps) {
   const text = useText(homeText);
   return (
-    <Tappable aria-label={text.chosen(title, choice)} onPress={onPress} style={styles.chip}>
+    <Tappable aria-label={text.chosen(title, abridge(choice, 'line'))} onPress={onPress} style={styles.chip}>
       <Icon name={icon} size={16} ink="brandStrong" />
-      <Text style={styles.choice}>{choice}</Text>
+      <Text style={styles.choice}>{abridge(choice, 'headline')}</Text>
       <Icon name="chevron-down" size={14} ink="secondary" />
     </Tappable>
   );

@@ -1,6 +1,7 @@
 import type { Dashboard } from '@owner-dashboard/shared';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { abridge } from '../../components/abridge';
 import { keepCutWhole } from '../../components/figures/amounts';
 import { Change } from '../../components/figures/Change';
 import { Chart } from '../../components/figures/Chart';
@@ -89,7 +90,7 @@ export const Hero = memo(function Hero({ dashboard, title, status, live, dated, 
         </View>
         {!!reasonText && (
           <Text ink="onSolid" style={styles.reason}>
-            {reasonText}
+            {abridge(reasonText, 'sentence')}
           </Text>
         )}
       </Tappable>

@@ -47,7 +47,8 @@ function Home({ navigation }: ScreenProps<'Home'>): ReactElement {
   useEffect(() => {
     if (scopeGone) chooseScope(null);
   }, [scopeGone, chooseScope]);
-  const renamed = live && dashboard && scopeName !== null && dashboard.scope.label !== scopeName;
+  // By Head Office, or by a change of language.
+  const renamed = dashboard && scopeName !== null && dashboard.scope.label !== scopeName;
   useEffect(() => {
     if (renamed) chooseScope(dashboard.scope);
   }, [renamed, dashboard, chooseScope]);

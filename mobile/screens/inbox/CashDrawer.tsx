@@ -1,6 +1,7 @@
 import type { DayClose } from '@owner-dashboard/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { abridge } from '../../components/abridge';
 import { ListCard } from '../../components/Card';
 import { Pair } from '../../components/figures/Pair';
 import { Text } from '../../components/Text';
@@ -45,7 +46,7 @@ function Line({ label, amount, ink }: { label: string; amount: number; ink?: Ink
     <View accessible style={styles.line}>
       <Pair value={format.money(amount)} variant={ink ? 'figure' : 'strong'} ink={ink}>
         <Text variant={ink ? 'figure' : 'body'} ink={ink} style={styles.label}>
-          {label}
+          {abridge(label, 'line')}
         </Text>
       </Pair>
     </View>

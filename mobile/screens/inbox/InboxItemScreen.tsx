@@ -1,6 +1,7 @@
 import type { Approval, InboxItem } from '@owner-dashboard/shared';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { abridge } from '../../components/abridge';
 import { Card } from '../../components/Card';
 import { Stars } from '../../components/figures/Stars';
 import { TintedIcon, type IconName } from '../../components/Icon';
@@ -17,6 +18,8 @@ import { HandleForm } from './HandleForm';
 import { useInbox } from './InboxContext';
 import { itemPath, raisedAt, withProgress } from './items';
 import { Unloaded } from './Unloaded';
+
+const LONGEST_LARGE_TITLE = 100;
 
 const APPROVAL_LOOKS: Record<Approval, { icon: IconName; accent: Accent }> = {
   pending: { icon: 'desktop-outline', accent: 'orange' },
@@ -56,10 +59,10 @@ export function InboxItemScreen({ route }: ScreenProps<'InboxItem'>): ReactEleme
     <Page title={text.kinds[item.kind]}>
       <Scroller>
         <View>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={item.title.length > LONGEST_LARGE_TITLE ? 'strong' : 'title'}>
             {item.title}
           </Text>
-          {!!item.branchName && <Text variant="strong">{item.branchName}</Text>}
+          {!!item.branchName && <Text variant="strong">{abridge(item.branchName, 'line')}</Text>}
           <Text ink="secondary">{raisedAt(item, format, 'dddd D MMMM')}</Text>
         </View>
         {item.dayClose && <CashDrawer dayClose={item.dayClose} />}
@@ -68,7 +71,7 @@ export function InboxItemScreen({ route }: ScreenProps<'InboxItem'>): ReactEleme
             <View style={styles.rating}>
               <Stars count={review.stars} />
               <Text ink="secondary" style={styles.channel}>
-                {review.channel}
+                {abridge(review.channel, 'headline')}
               </Text>
             </View>
             {!!review.text && (
