@@ -30,7 +30,7 @@ export interface CheckedFile extends ReadFile, FileSales {
   places: Place[];
   /** The imports that stood when it was checked. */
   layouts: Map<number, string>;
-  /** The branches' days that `replace` has to clear. */
+  /** The branches' days that `replace` has to clear, in order of day. */
   clashes: { branchId: number; day: Day }[];
   summary: ImportSummary;
 }
@@ -131,7 +131,7 @@ async function findClashes(
     for (const day of new Set(foreign.map((source) => source.day))) clashes.push({ branchId, day });
     for (const { sales } of foreign) removed += sales;
   }
-  return { clashes, removed, overlaps };
+  return { clashes: clashes.sort((a, b) => a.day - b.day), removed, overlaps };
 }
 
 /** A void is stored, so that an older download cannot revive its sale, but counts only where it cancels one. */

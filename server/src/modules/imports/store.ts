@@ -1,7 +1,6 @@
 import type { AppContext } from '@/context';
-import { inBatches } from '@/database/batches';
 import { bulkInsert } from '@/database/bulk-insert';
-import type { Db } from '@/database/database';
+import type { Database, Db } from '@/database/database';
 import { listBranches, listBrands, requireCompany } from '@/modules/company/company.repository';
 import { recordImportSpans } from '@/modules/sales/feeds';
 import { applySaleChanges, findSales } from '@/modules/sales/sales.repository';
@@ -73,17 +72,21 @@ async function begin(
   return { run, branchIds };
 }
 
-async function foreignKeys(
-  db: Db,
-  file: CheckedFile,
-  { branchId, day }: CheckedFile['clashes'][number],
-): Promise<string[]> {
-  const sales = await db
-    .selectFrom('sales')
-    .select(['key', 'import_id'])
-    .where((where) => where.and({ day, branch_id: branchId }))
-    .execute();
-  return sales.flatMap((sale) => (isForeign(sale, file.layout, file.layouts) ? sale.key : []));
+/** The keys of the sales that `replace` takes away, a write's worth at a time. */
+async function* foreignKeys(database: Database, file: CheckedFile): AsyncGenerator<string[]> {
+  const keys: string[] = [];
+  for (const { branchId, day } of file.clashes) {
+    const sales = await database.read((db) =>
+      db
+        .selectFrom('sales')
+        .select(['key', 'import_id'])
+        .where((where) => where.and({ day, branch_id: branchId }))
+        .execute(),
+    );
+    for (const sale of sales) if (isForeign(sale, file.layout, file.layouts)) keys.push(sale.key);
+    while (keys.length >= BATCH_SIZE) yield keys.splice(0, BATCH_SIZE);
+  }
+  if (keys.length > 0) yield keys;
 }
 
 async function removeSales(db: Db, importId: number, keys: string[]): Promise<void> {
@@ -138,10 +141,8 @@ export async function storeFile(
   await inSteps(database, run.id, watcher, async (step) => {
     let done = 0;
     const after = (count: number): number => (100 * (done += count)) / run.journal_size;
-    for (const clash of file.clashes) {
-      for (const keys of inBatches(await database.read((db) => foreignKeys(db, file, clash)), BATCH_SIZE))
-        await step((db) => removeSales(db, run.id, keys), after(keys.length));
-    }
+    for await (const keys of foreignKeys(database, file))
+      await step((db) => removeSales(db, run.id, keys), after(keys.length));
     for (const batch of file.batches())
       await step((db) => storeBatch(db, run, file, batch), after(batch.length));
 
