@@ -75,6 +75,8 @@ test.each([
   [Buffer.from(`${SALES}1,Café,2026-12-14 10:00,20`, 'latin1'), /not UTF-8/],
   ['PK\x03\x04 cut short', /not a whole xlsx/],
   [`${ITEMS}1,A,2026-12-14 10:00,Tea,20\n`.repeat(2), /Line 4 repeats line 2/],
+  [`${SALES}#REF!,A,#REF!,#REF!\n2,A,2026-12-14 11:00,30`, /line 2.*not a date/],
+  [`${SALES}1,A,2026-12-14 10:00,20\n-,A,,-`, /line 3.*not a date/],
   [SALES, /no sales/],
   ['', /no row of column headers/],
 ])('a doubtful file is refused and stores nothing: %#', async (content, message) => {

@@ -42,6 +42,7 @@ const DESCRIPTIVE = ['date', 'time', 'id', 'branch', 'item', 'payment'] as const
 export class EntryReader extends FieldReader {
   /** Rows whose amount had a fraction of a dirham. */
   rounded = 0;
+  private begun = false;
   private repeatedHeader: number | undefined;
   private readonly sums = { all: 0, atLastTotal: 0 };
   private readonly keys: string[];
@@ -63,6 +64,7 @@ export class EntryReader extends FieldReader {
   read(row: Row): { place: BranchName; entry: Entry } | null {
     this.moveTo(row);
     if (this.isAside()) return null;
+    this.begun = true;
     const extra = row.cells.slice(this.table.headers.length).find((cell) => plain(cell) !== '');
     if (extra !== undefined) {
       throw unreadable(
@@ -186,7 +188,7 @@ export class EntryReader extends FieldReader {
     return this.dirhams(gross < 0 ? gross + less : gross - less, source);
   }
 
-  /** Totals, repeated headers and footnotes. A sale that has lost its date is none of these. */
+  /** Totals, repeated headers, a row of units and footnotes. A sale that has lost its date is none of these. */
   private isAside(): boolean {
     const date = this.stamps.date;
     const timed = (this.columns.time.length > 0 ? this.stamps.time : date)?.time !== undefined;
@@ -197,6 +199,8 @@ export class EntryReader extends FieldReader {
       this.repeatedHeader = this.row.line;
       return true;
     }
+    // Units, or the headers in a second language. A spreadsheet's error, such as #REF!, may hide a sale.
+    if (!this.begun && !texts.some((text) => /\d|^#./.test(text))) return true;
     const filled = texts.filter(Boolean);
     const isNote = filled.length <= 2 && /^\p{L}[^\d]*[ :]/u.test(filled[0] ?? '') && !this.hasAmount();
     if (isNote && date === null) return true;

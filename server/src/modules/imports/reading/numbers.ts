@@ -12,6 +12,13 @@ const DIGITS = {
   comma: /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d+))?$/,
 };
 
+/** As in 2.0E+00. A spreadsheet also shows 1,245.50 as 1.25E+03, so every whole digit has to be there. */
+function parseScientific(text: string, mark: DecimalMark): number | null {
+  const [, whole, point, fraction = '', exponent] = /^(\d)(?:([.,])(\d+))?E([+-]?\d\d?)$/i.exec(text) ?? [];
+  if (!whole || point === (mark === 'point' ? ',' : '.') || Number(exponent) > fraction.length) return null;
+  return Number(`${whole}.${fraction}e${exponent}`);
+}
+
 /** The number in a cell when decimals follow `mark`, or null when it holds none. */
 export function parseNumber(cell: Cell, mark: DecimalMark): number | null {
   if (typeof cell === 'number') return cell;
@@ -25,6 +32,10 @@ export function parseNumber(cell: Cell, mark: DecimalMark): number | null {
     .trim();
   // Accounting formats write zero as a dash.
   if (text === '-') return 0;
+  if (/\dE/i.test(text)) {
+    const size = parseScientific(text.replace(/^[+-]/, ''), mark);
+    return size && text.startsWith('-') ? -size : size;
+  }
   const [, positive, ...negatives] = SIGNED.exec(text) ?? [];
   const digits = (positive ?? negatives.find(Boolean))?.trim();
   const match = digits ? DIGITS[mark].exec(digits) : null;

@@ -24,8 +24,19 @@ test('an amount survives the way each locale writes it', () => {
   fc.assert(property, { seed: 1, numRuns: 500 });
 });
 
+test.each([
+  ['2.0E+00', 'point', 2],
+  ['-1,2455E+03', 'comma', -1245.5],
+  ['5.5e-17', 'point', 5.5e-17],
+  ['1.25E+03', 'point', null],
+  ['2.0E+00', 'comma', null],
+])('%s with a decimal %s is %s', (cell, mark, value) => expect(parseNumber(cell, mark)).toBe(value));
+
 test('any cell gives finite values or none', () => {
-  const likely = fc.string({ unit: fc.constantFrom(...'0112٣.,:/-+() TZpm$', '2026', 'Dec'), maxLength: 20 });
+  const likely = fc.string({
+    unit: fc.constantFrom(...'0112٣.,:/-+() TZEpm$', '2026', 'Dec'),
+    maxLength: 20,
+  });
   const cells = fc.oneof(
     likely,
     fc.string({ unit: 'binary' }),
