@@ -51,7 +51,8 @@ test('Month by month keeps this month’s comparison on this month’s row', asy
     sale('2026-12-20T12:00', 900),
     sale('2027-01-01T12:00', 80),
   ]);
-  const { headline, detail } = await company.tile('month_by_month');
+  const { headline, caption, detail } = await company.tile('month_by_month');
+  expect(caption).toBe('Best month · QAR 1,000.00');
   expect([headline, detail.comparison, detail.windows]).toEqual(['Dec 2026', undefined, undefined]);
   expect(detail.rows.filter((row) => row.comparison)).toMatchObject([
     {

@@ -20,13 +20,18 @@ export function bestOf(
   figures: Figures,
   compared: Compared,
   stretches: readonly Stretch[],
+  bestLabel: string,
   page: Partial<TileDetail>,
 ): TileAnswer {
   const { format } = figures;
   const [best] = [...stretches].sort((a, b) => b.amount - a.amount);
   const headline =
     best && best.amount > 0
-      ? { headline: best.headline, caption: money(format, best.amount), value: toRiyals(best.amount) }
+      ? {
+          headline: best.headline,
+          caption: format.phrases(bestLabel, money(format, best.amount)),
+          value: toRiyals(best.amount),
+        }
       : nothingRecorded(format, compared);
   return answerOn(figures, compared, headline, () => {
     const placed = stretches.map((stretch, index) => ({ ...stretch, x: index + 0.5 }));

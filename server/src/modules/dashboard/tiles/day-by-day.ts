@@ -5,8 +5,8 @@ import { dayRow } from './page-parts';
 import type { TileDefinition } from './tile';
 
 const daysText = defineText(
-  () => ({ title: 'Day by day', byDay: 'By day', today: 'Today so far' }),
-  () => ({ title: 'يومًا بيوم', byDay: 'حسب اليوم', today: 'اليوم حتى الآن' }),
+  () => ({ title: 'Day by day', byDay: 'By day', best: 'Best day', today: 'Today so far' }),
+  () => ({ title: 'يومًا بيوم', byDay: 'حسب اليوم', best: 'أفضل يوم', today: 'اليوم حتى الآن' }),
 );
 
 export const dayByDayTile: TileDefinition = {
@@ -25,6 +25,6 @@ export const dayByDayTile: TileDefinition = {
       headline: day.at === now.day ? text.today : format.date(day.at, 'dddd'),
       tick: index % 2 === 0 ? format.date(day.at, 'ddd') : null,
     }));
-    return bestOf(figures, week, days, { rowsTitle: text.byDay });
+    return bestOf(figures, week, days, text.best, { rowsTitle: text.byDay });
   },
 };

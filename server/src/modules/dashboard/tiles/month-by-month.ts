@@ -8,6 +8,7 @@ const monthsText = defineText(
   (f) => ({
     title: 'Month by month',
     byMonth: 'By month',
+    best: 'Best month',
     lastTwelve: `The last ${f.number(12)} months`,
     soFar: (month: string) => `${month}, so far`,
     since: (month: string, day: string) => `${month}, from ${day}`,
@@ -17,6 +18,7 @@ const monthsText = defineText(
   (f) => ({
     title: 'شهرًا بشهر',
     byMonth: 'حسب الشهر',
+    best: 'أفضل شهر',
     lastTwelve: `آخر ${f.number(12)} شهرًا`,
     soFar: (month) => `${month}، حتى الآن`,
     since: (month, day) => `${month}، من ${day}`,
@@ -50,7 +52,7 @@ export const monthByMonthTile: TileDefinition = {
         tick: index % 3 === 1 ? short : null,
       };
     });
-    const best = bestOf(figures, compared, months, { rowsTitle: text.byMonth });
+    const best = bestOf(figures, compared, months, text.best, { rowsTitle: text.byMonth });
     return {
       ...best,
       // The headline is seldom about this month, so this month's comparison goes on its own row.
