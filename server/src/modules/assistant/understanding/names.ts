@@ -27,6 +27,9 @@ interface Spelling {
   whole: boolean;
 }
 
+/** Every run of a name's words is a spelling, so a name as long as a paragraph is known by its start. */
+const MOST_NAME_WORDS = 12;
+
 const articles = new Set(wordsOf(ARTICLES));
 const bare = (word: string): string => word.replace(/^ال(?=..)/, '');
 const nameWords = (name: string): string[] =>
@@ -37,7 +40,9 @@ const common = new Set(nameWords(COMMON_NAME_WORDS));
 const samePlaces = SAME_PLACES.map((names) => names.map((name) => nameWords(name).join(' ')));
 
 function spellingsOf(named: Named): Spelling[] {
-  const given = named.names.flatMap((name) => (name ? nameWords(name).join(' ') : [])).filter(Boolean);
+  const given = named.names
+    .flatMap((name) => (name ? nameWords(name).slice(0, MOST_NAME_WORDS).join(' ') : []))
+    .filter(Boolean);
   const translated = samePlaces.filter((names) => names.some((name) => given.includes(name))).flat();
   return [...new Set([...given, ...translated])].flatMap((name) => {
     const words = name.split(' ');

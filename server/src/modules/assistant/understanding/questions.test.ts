@@ -190,3 +190,10 @@ test('one word that is not understood turns any answer into the refusal', () => 
   );
   fc.assert(property, { seed: 6, numRuns: 500 });
 });
+
+test('a name of thousands of words is known by its start', () => {
+  const long = `Corniche ${Array.from({ length: 5000 }, (_, n) => `kiosk${n}`).join(' ')}`;
+  const wordy = { ...setting, names: new NameBook([branch('long', 'karak', long)]) };
+  const context = contextOf({ scope: 'all', period: 'today' }, [], wordy);
+  expect(understand('sales in Corniche', context, wordy).query.scope).toBe('branch:long');
+});
