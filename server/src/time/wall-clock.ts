@@ -4,8 +4,6 @@ import { DateTime, IANAZone } from 'luxon';
 import { LAST_MINUTE } from './calendar';
 import { MINUTE_MS } from './instants';
 
-const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-
 /** A minute on the company's wall clock. */
 export interface Moment {
   day: Day;
@@ -17,15 +15,20 @@ export const isAfter = (a: Moment, b: Moment): boolean =>
 
 export const isTimeZone = (zone: string): boolean => IANAZone.isValidZone(zone);
 
-// Asking Intl for an offset costs more than storing a sale. Clocks change only on a quarter hour.
-const offsets = new LRUCache<string, number>({ max: 100_000 });
+// Asking Intl for an offset costs more than storing a sale, so it is kept for each day on which clocks do not change.
+const dayOffsets = new LRUCache<string, number | 'changes'>({ max: 10_000 });
 
 /** Minutes ahead of UTC in `zone` at an instant. */
 export function utcOffsetAt(instant: number, zone: string): number {
-  const key = `${Math.floor(instant / QUARTER_HOUR_MS)} ${zone}`;
-  let offset = offsets.get(key);
-  if (offset === undefined) offsets.set(key, (offset = IANAZone.create(zone).offset(instant)));
-  return offset;
+  const ask = (at: number): number => IANAZone.create(zone).offset(at);
+  const start = Math.floor(instant / DAY_MS) * DAY_MS;
+  const key = `${start / DAY_MS} ${zone}`;
+  let offset = dayOffsets.get(key);
+  if (offset === undefined) {
+    offset = ask(start) === ask(start + DAY_MS) ? ask(start) : 'changes';
+    dayOffsets.set(key, offset);
+  }
+  return offset === 'changes' ? ask(instant) : offset;
 }
 
 export function momentOf(instant: number, zone: string): Moment {
