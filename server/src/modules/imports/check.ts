@@ -13,7 +13,7 @@ import { Refusal } from '@/refusal';
 import { isoDay } from '@/time/calendar';
 import { momentOf } from '@/time/wall-clock';
 import { quoted, unreadable } from './reading/cells';
-import { assembleSales, type FileSales } from './reading/file-sales';
+import { assembleSales, type FileSale, type FileSales } from './reading/file-sales';
 import { Staging } from './reading/staging';
 import { readFile, showingColumns, type ReadFile } from './reading/till-export';
 import { loadLayouts } from './runs';
@@ -134,6 +134,30 @@ async function findClashes(
   return { clashes: clashes.sort((a, b) => a.day - b.day), removed, overlaps };
 }
 
+/** Spreadsheets and data tools turn the id 42.0 into 42 and back, and the layout does not show it. */
+function otherSpellings(id: string): string[] {
+  const whole = /^(\d+)(?:\.0+)?$/.exec(id)?.[1];
+  return whole ? [whole, `${whole}.0`, `${whole}.00`].filter((other) => other !== id) : [];
+}
+
+/** Refuses sales that look new, but which a file of this layout has stored under another spelling of their id. */
+async function refuseRespelled(db: Db, file: Unplanned, sales: FileSale[]): Promise<void> {
+  const twins = new Map<string, { sale: FileSale; id: string }>();
+  for (const sale of sales) {
+    const branchId = file.places[sale.place]?.id ?? null;
+    if (branchId === null) continue;
+    for (const id of otherSpellings(sale.receipt.id))
+      twins.set(saleKey(sale.day, branchId, { ...sale.receipt, id }), { sale, id });
+  }
+  for (const [key, stored] of await findSales(db, [...twins.keys()])) {
+    const twin = twins.get(key);
+    if (!twin || isForeign(stored, file.layout, file.layouts)) continue;
+    throw unreadable(
+      `Receipt ${quoted(twin.sale.receipt.id)} of ${isoDay(twin.sale.day)} is already stored as ${quoted(twin.id)}, so this file would double it; write the ids that way, or undo the earlier import first.`,
+    );
+  }
+}
+
 /** A void is stored, so that an older download cannot revive its sale, but counts only where it cancels one. */
 async function countChanges(
   db: Db,
@@ -146,11 +170,16 @@ async function countChanges(
   for (const batch of file.batches()) {
     const sales = batch.map(({ day, place, receipt }) => {
       const branchId = file.places[place]?.id ?? null;
-      return { receipt, key: branchId === null ? null : saleKey(day, branchId, receipt) };
+      return { day, place, receipt, key: branchId === null ? null : saleKey(day, branchId, receipt) };
     });
     const stored = await findSales(
       db,
       sales.flatMap(({ key }) => key ?? []),
+    );
+    await refuseRespelled(
+      db,
+      file,
+      sales.filter(({ key }) => !stored.has(key ?? '')),
     );
     for (const { receipt, key } of sales) {
       const found = stored.get(key ?? '');

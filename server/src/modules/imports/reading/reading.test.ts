@@ -45,9 +45,26 @@ test.each(['-;;QAR', 'رقم الإيصال;التاريخ;الإجمالي با
   },
 );
 
-test('a file whose ids a spreadsheet has turned from 42.0 to 42 does not double its sales', async () => {
-  await load(['42.0;2026-03-04 10:00;5'], { branch: 'Saved again' });
-  await expect(load(['42;2026-03-04 10:00;5'], { branch: 'Saved again' })).rejects.toThrow(/another layout/);
+test.each([
+  ['42.0', '42', /"42".*stored as "42.0"/],
+  ['42', '42.00', /"42.00".*stored as "42"/],
+  ['0042', '42.0', /another layout/],
+])('a sale stored as %s is not doubled when a spreadsheet makes it %s', async (id, rewritten, message) => {
+  const loadAs = (receipt) => load([`${receipt};2026-03-04 10:00;5`], { branch: `Saved from ${id}` });
+  await loadAs(id);
+  await expect(loadAs(rewritten)).rejects.toThrow(message);
+  expect(await loadAs(id)).toMatchObject({ added: 0, unchanged: 1 });
+});
+
+// Stored imports hold their layout as this text, and a file that no longer gives it would be refused.
+test.each([
+  ['42', false],
+  ['42.0', false],
+  ['0042', true],
+])('a file with the id %s keeps its layout', async (id, padded) => {
+  expect(await withRows([`${id};2026-03-04 10:00;5`], {}, (file) => file.layout)).toBe(
+    `[${padded},[["id","receipt"],["date","date"]]]`,
+  );
 });
 
 test('replacing clears every day that the file has, and no other', async () => {
@@ -58,7 +75,9 @@ test('replacing clears every day that the file has, and no other', async () => {
     added: 1000,
     removed: 1000,
   });
-  const sales = await company.context.database.read((db) => db.selectFrom('sales').select('key').execute());
+  const sales = await company.context.database.read((db) =>
+    db.selectFrom('sales').select('key').where('total', '=', 100).execute(),
+  );
   const ids = sales.map(({ key }) => JSON.parse(key)[2]);
   expect(['0', '1'].map((first) => ids.filter((id) => id[0] === first).length)).toEqual([500, 1000]);
 });

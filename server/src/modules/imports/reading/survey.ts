@@ -16,7 +16,7 @@ export interface Habits {
 
 /** What is known once every row has been seen. */
 export interface Findings {
-  /** Whether ids have zeros that a spreadsheet would drop, as 0042 and 42.0 do. */
+  /** Whether ids have leading zeros, which a spreadsheet would drop. */
   paddedIds: boolean;
   notes: string[];
 }
@@ -95,7 +95,7 @@ export class Survey {
     for (const id of this.ids) {
       const cell = row.cells[id.column] ?? '';
       id.filled ||= cell !== '';
-      id.padded ||= /^0\d+$|^\d+\.0+$/.test(plain(cell));
+      id.padded ||= /^0\d+$/.test(plain(cell));
       if (!id.ruined && isRuined(cell))
         id.ruined = `A spreadsheet has rounded the ids in ${quoted(this.table.headers[id.column] ?? '')} (line ${row.line} has ${quoted(cell)})`;
     }
