@@ -12,10 +12,14 @@ const DIGITS = {
   comma: /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d+))?$/,
 };
 
-/** As in 2.0E+00. A spreadsheet also shows 1,245.50 as 1.25E+03, so every whole digit has to be there. */
+/**
+ * As in 2.0E+00. Every whole digit has to be there. With two decimals, so do the dirhams, since that is how a
+ * spreadsheet rounds 125.49 to 1.25E+02.
+ */
 function parseScientific(text: string, mark: DecimalMark): number | null {
   const [, whole, point, fraction = '', exponent] = /^(\d)(?:([.,])(\d+))?E([+-]?\d\d?)$/i.exec(text) ?? [];
-  if (!whole || point === (mark === 'point' ? ',' : '.') || Number(exponent) > fraction.length) return null;
+  const largest = fraction.length === 2 ? 0 : fraction.length;
+  if (!whole || point === (mark === 'point' ? ',' : '.') || Number(exponent) > largest) return null;
   return Number(`${whole}.${fraction}e${exponent}`);
 }
 

@@ -29,6 +29,8 @@ test.each([
   ['-1,2455E+03', 'comma', -1245.5],
   ['5.5e-17', 'point', 5.5e-17],
   ['1.25E+03', 'point', null],
+  ['1.25E+02', 'point', null],
+  ['1.25E+00', 'point', 1.25],
   ['2.0E+00', 'comma', null],
 ])('%s with a decimal %s is %s', (cell, mark, value) => expect(parseNumber(cell, mark)).toBe(value));
 
