@@ -1,17 +1,12 @@
 import { CompiledQuery, type Kysely, type Transaction } from 'kysely';
+import { inTurns, type Call } from './in-turns';
 
-const MOST_AT_ONCE = 32;
-
-interface Waiting<Tables> {
-  work: (db: Transaction<Tables>) => Promise<unknown>;
-  resolve: (result: unknown) => void;
-  reject: (error: unknown) => void;
-}
+type Work<Tables, Result = unknown> = (db: Transaction<Tables>) => Promise<Result>;
 
 /** Runs one write under a savepoint. Gives what to tell its caller once the transaction is on disk. */
 async function attempt<Tables>(
   db: Transaction<Tables>,
-  { work, resolve, reject }: Waiting<Tables>,
+  { item: work, resolve, reject }: Call<Work<Tables>, unknown>,
 ): Promise<() => void> {
   const execute = (statement: string): Promise<unknown> => db.executeQuery(CompiledQuery.raw(statement));
   await execute('savepoint one_write');
@@ -32,35 +27,18 @@ async function attempt<Tables>(
  */
 export function writeQueue<Tables>(
   writer: Kysely<Tables>,
-): <Result>(work: (db: Transaction<Tables>) => Promise<Result>) => Promise<Result> {
-  const waiting: Waiting<Tables>[] = [];
-  let draining = false;
-
-  async function drain(): Promise<void> {
-    draining = true;
-    while (waiting.length > 0) {
-      const turn = waiting.splice(0, 1);
-      try {
-        const answers = await writer.transaction().execute(async (db) => {
-          turn.push(...waiting.splice(0, MOST_AT_ONCE - 1));
-          const [only] = turn;
-          // A savepoint copies every page it changes, which a write that is alone has no need of.
-          if (only && turn.length === 1) return only.work(db).then((result) => [() => only.resolve(result)]);
-          const told = [];
-          for (const write of turn) told.push(await attempt(db, write));
-          return told;
-        });
-        for (const answer of answers) answer();
-      } catch (error) {
-        for (const { reject } of turn) reject(error);
-      }
-    }
-    draining = false;
-  }
-
-  return <Result>(work: (db: Transaction<Tables>) => Promise<Result>) =>
-    new Promise<Result>((resolve, reject) => {
-      waiting.push({ work, resolve: (result) => resolve(result as Result), reject });
-      if (!draining) void drain();
+): <Result>(work: Work<Tables, Result>) => Promise<Result> {
+  const write = inTurns<Work<Tables>, unknown>(async (gather) => {
+    const answers = await writer.transaction().execute(async (db) => {
+      const turn = gather();
+      const [only] = turn;
+      // A savepoint copies every page it changes, which a write that is alone has no need of.
+      if (only && turn.length === 1) return only.item(db).then((result) => [() => only.resolve(result)]);
+      const told = [];
+      for (const call of turn) told.push(await attempt(db, call));
+      return told;
     });
+    for (const answer of answers) answer();
+  });
+  return <Result>(work: Work<Tables, Result>) => write(work) as Promise<Result>;
 }

@@ -10,10 +10,9 @@ import {
   textField,
   validate,
 } from '@/middleware/validate';
-import { requireCompany } from '@/modules/company/company.repository';
 import { invalid } from '@/refusal';
+import { salesIntake } from './intake';
 import type { Sale } from './sale-rows';
-import { storeSales } from './sales.service';
 
 const BLANK = Joi.valid(null, '');
 const optionalName = textField().empty(Joi.alternatives(null, Joi.string().trim().valid('')));
@@ -54,12 +53,13 @@ function checkPayments({ payments, total }: Sale, index: number): void {
   throw invalid(`sales[${index}].payments add up to ${toRiyals(paid)}, but the total is ${toRiyals(total)}.`);
 }
 
-export function salesRoutes({ database, clock }: AppContext): ModuleRoutes {
+export function salesRoutes(context: AppContext): ModuleRoutes {
+  const take = salesIntake(context);
   const records = Router().post('/sales', async (request, response) => {
-    const { outcome } = await database.write(async (db) => {
-      const { sales } = validate(batchSchema, request.body, await requireCompany(db));
+    const outcome = await take((company) => {
+      const { sales } = validate(batchSchema, request.body, company);
       sales.forEach(checkPayments);
-      return storeSales(db, sales, { receivedAt: clock(), importId: null });
+      return sales;
     });
     response.json(outcome);
   });

@@ -10,30 +10,41 @@ export interface Outcome {
   unchanged: number;
 }
 
+export function tally(fates: readonly (keyof Outcome)[]): Outcome {
+  const outcome = { added: 0, updated: 0, unchanged: 0 };
+  for (const fate of fates) outcome[fate]++;
+  return outcome;
+}
+
+interface Plan {
+  /** What becomes of each row, in order. */
+  fates: (keyof Outcome)[];
+  outcome: Outcome;
+  changes: SaleChange[];
+}
+
 const saysTheSame = (a: SaleRow, b: SaleRow): boolean =>
   a.at === b.at && a.total === b.total && a.voided === b.voided && a.parts === b.parts;
 
 /** What storing these rows would do to those already stored. A void is final; any other change replaces. */
-export function planSales(
-  rows: readonly SaleRow[],
-  stored: ReadonlyMap<string, SaleRow>,
-): { outcome: Outcome; changes: SaleChange[] } {
-  const outcome = { added: 0, updated: 0, unchanged: 0 };
+export function planSales(rows: readonly SaleRow[], stored: ReadonlyMap<string, SaleRow>): Plan {
+  const fates: Plan['fates'] = [];
   const latest = new Map<string, SaleRow>();
   for (const row of rows) {
     const known = latest.get(row.key) ?? stored.get(row.key);
     if (known && (known.voided || saysTheSame(known, row))) {
-      outcome.unchanged++;
+      fates.push('unchanged');
       // Once the live feed has been told that a sale is safe, undoing an import must not take it away.
       if (row.import_id === null && known.import_id !== null)
         latest.set(row.key, { ...known, import_id: null });
     } else {
-      outcome[known ? 'updated' : 'added']++;
+      fates.push(known ? 'updated' : 'added');
       latest.set(row.key, row);
     }
   }
   return {
-    outcome,
+    fates,
+    outcome: tally(fates),
     changes: [...latest].map(([key, after]) => ({ before: stored.get(key) ?? null, after })),
   };
 }
@@ -43,7 +54,7 @@ export async function storeSales(
   db: Db,
   sales: readonly Sale[],
   source: Source,
-): Promise<{ outcome: Outcome; rows: SaleRow[]; stored: Map<string, SaleRow>; changes: SaleChange[] }> {
+): Promise<Plan & { rows: SaleRow[]; stored: Map<string, SaleRow> }> {
   const rows = await toSaleRows(db, sales, source);
   const stored = await findSales(
     db,
