@@ -22,7 +22,9 @@ export function backUp(source: string, target: string, emptied: readonly string[
   try {
     writeFileSync(partial, '', { mode: 0o600 });
   } catch (error) {
-    throw invalid(`Cannot write ${target} (${codeOf(error)}).`);
+    throw invalid(
+      `Cannot write ${target} (${codeOf(error)}); choose a folder that exists and that this user may write to.`,
+    );
   }
   try {
     using(source, (live) => live.prepare('vacuum into ?').run(partial));
