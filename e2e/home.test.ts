@@ -163,6 +163,16 @@ test('a 5,000-character name is shortened, and leaves the figures beside it in v
   expect(await spoiltText(frame)).toEqual([]);
 });
 
+test('Needs a look names two silent branches in full', async () => {
+  const names = ['Hamad International Airport North', 'Katara Cultural Village'];
+  await company.sell(names.map((name) => sale(name, 40, '2026-12-30')));
+  await showTiles(['needs_look']);
+  const { frame } = await openPhone(newPage, company);
+  const tile = frame.getByTestId('tile-needs_look');
+  await tile.getByText(/Katara/).waitFor();
+  for (const name of names) expect(await tile.innerText()).toContain(name);
+});
+
 test('the verdict on all takings is not passed off as that of a tile whose amount happens to equal them', async () => {
   await company.sell([{ ...sale('Lusail', 50), deliveryApp: 'Talabat' }, sale('Lusail', 25, '2026-12-30')]);
   await showTiles(['delivery_apps']);

@@ -28,13 +28,15 @@ function Figures(): ReactElement {
   const { headline, caption, alert, changePercent = null } = tile;
   // The week-on-week tile leads with its change; the others put theirs in the caption.
   const changeLeads = changePercent !== null && tile.type === 'vs_previous7';
+  // An alert can name two branches, and the end of the first may be all that tells it from another.
+  const room = alert ? 'line' : 'headline';
   return (
     <>
       {changeLeads ? (
         <Change variant="figure" percent={changePercent} label={headline} />
       ) : (
         <FigureText variant="figure" ink={alert ? 'onSolid' : tile.value === null ? 'secondary' : 'text'}>
-          {abridge(headline, 'headline')}
+          {abridge(headline, room)}
         </FigureText>
       )}
       {changePercent !== null && !changeLeads ? (
