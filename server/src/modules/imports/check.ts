@@ -187,7 +187,7 @@ async function countChanges(
         found && (found.voided || !isForeign(found, file.layout, file.layouts)) ? found : undefined;
       if (receipt.voided && (!known || known.voided)) counts.skipped++;
       else if (!known) counts.added++;
-      else counts[planSales([rowOf(receipt, known)], stored).outcome.updated ? 'updated' : 'unchanged']++;
+      else for (const fate of planSales([rowOf(receipt, known)], stored).fates) counts[fate]++;
     }
   }
   return counts;

@@ -19,7 +19,6 @@ export function tally(fates: readonly (keyof Outcome)[]): Outcome {
 interface Plan {
   /** What becomes of each row, in order. */
   fates: (keyof Outcome)[];
-  outcome: Outcome;
   changes: SaleChange[];
 }
 
@@ -44,7 +43,6 @@ export function planSales(rows: readonly SaleRow[], stored: ReadonlyMap<string, 
   }
   return {
     fates,
-    outcome: tally(fates),
     changes: [...latest].map(([key, after]) => ({ before: stored.get(key) ?? null, after })),
   };
 }
