@@ -148,7 +148,7 @@ test('older items come a page at a time, and one handled there stays handled', a
   expect(await button('Show older').count()).toBe(0);
 });
 
-test('a new item raises a notice with no figures, on whatever screen is open', async () => {
+test('a new item raises a notice with no figures, on whatever screen is open, until the owner leaves it', async () => {
   await raise(company, [ITEMS.stock]);
   const { page, frame, button } = await openInbox({ prepare: (page) => page.clock.install() });
   await button('Back').click();
@@ -164,6 +164,13 @@ test('a new item raises a notice with no figures, on whatever screen is open', a
   expect(await notice.innerText()).not.toMatch(/\d/);
   await notice.click();
   await button(ITEMS.day_close.title).waitFor();
+
+  await raise(company, [ITEMS.review]);
+  await page.clock.fastForward(30_000);
+  await notice.waitFor();
+  await button(ITEMS.day_close.title).click();
+  await button('Mark handled').waitFor();
+  expect(await notice.count()).toBe(0);
 });
 
 test('markup, quotes, emoji, mixed scripts and 5,000 characters show as text, whole', async () => {

@@ -18,7 +18,7 @@ const SHOWN_MS = 8000;
 /** Clear of the assistant's question field. */
 const LIFT = 80;
 
-/** Floats over the stack for a few seconds when the push channel says that an item has arrived. */
+/** Floats over the open screen when an item has arrived, for a few seconds or until the owner moves on. */
 export function InboxNotice(): ReactElement | null {
   const { channel } = useInbox();
   const navigation = useNavigation<NavigationProp<Routes>>();
@@ -35,9 +35,14 @@ export function InboxNotice(): ReactElement | null {
 
   useEffect(() => {
     if (!shown) return;
-    const timer = setTimeout(() => setShown(false), SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [shown]);
+    const hide = (): void => setShown(false);
+    const timer = setTimeout(hide, SHOWN_MS);
+    const stopListening = navigation.addListener('state', hide);
+    return () => {
+      clearTimeout(timer);
+      stopListening();
+    };
+  }, [navigation, shown]);
 
   if (!shown) return null;
   const openInbox = (): void => {
